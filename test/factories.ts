@@ -1,0 +1,61 @@
+// Builds plain records for tests. Amounts are given in rupees.
+import { randomUUID } from 'node:crypto'
+
+function buildRecord(values) {
+  return { id: randomUUID(), updatedAt: '2027-01-08T04:30:00.000Z', deleted: false, ...values }
+}
+
+export function buildExpense({ rupees, ...overrides }) {
+  return buildRecord({
+    cropSeasonId: 'cotton',
+    type: 'expense',
+    amountPaise: Math.round(rupees * 100),
+    category: 'fertiliser',
+    date: '2027-01-08',
+    note: '',
+    source: 'manual',
+    quantity: null,
+    quantityUnit: null,
+    maundKg: null,
+    unitPricePaise: null,
+    deductionPaise: null,
+    handledBySharecropperId: null,
+    isOnCredit: false,
+    counterpartyId: null,
+    splitGroupId: null,
+    ...overrides,
+  })
+}
+
+export function buildSale(overrides) {
+  return buildExpense({ type: 'sale', category: 'produce_sale', ...overrides })
+}
+
+export function buildSharecropper(overrides = {}) {
+  return buildRecord({
+    name: 'Ramesh',
+    sharePercent: 50,
+    expenseRule: 'owner_pays',
+    categoryExpenseRules: {},
+    cropSeasonIds: ['cotton'],
+    status: 'active',
+    settlementDate: null,
+    settledAt: null,
+    settlementSnapshot: null,
+    openingBalancePaise: 0,
+    carriedToSharecropperId: null,
+    idPhotoLocalUri: null,
+    ...overrides,
+  })
+}
+
+export function buildAdvance({ rupees, ...overrides }) {
+  return buildRecord({
+    sharecropperId: 'ramesh',
+    kind: 'advance',
+    amountPaise: Math.round(rupees * 100),
+    date: '2027-01-08',
+    note: '',
+    ...overrides,
+  })
+}
