@@ -1,0 +1,8 @@
+import type { Language } from '@/domain/language'
+
+export interface SpeechSynthesizer {
+  hasVoice(language: Language): Promise<boolean>
+  /** Replaces whatever is being spoken. */
+  speakText(text: string, language: Language): Promise<void>
+  stop(): Promise<void>
+}
