@@ -1,0 +1,23 @@
+import { createContext, use, useMemo } from 'react'
+
+import type { Ledger } from '@/db/ledger'
+import { useDataVersionStore } from '@/store/useDataVersionStore'
+
+export const LedgerContext = createContext<Ledger | null>(null)
+
+/** For writes. A read during render must use `useLedgerQuery`, or it goes stale. */
+export function useLedger(): Ledger {
+  const ledger = use(LedgerContext)
+  if (ledger === null) throw new Error('useLedger was called outside LedgerContext')
+  return ledger
+}
+
+/** Runs `query` now, and again after each commit or when its captured values change. */
+export function useLedgerQuery<Result>(query: (ledger: Ledger) => Result): Result {
+  // React Compiler cannot see that the result of `query` depends on `dataVersion`.
+  'use no memo'
+  const ledger = useLedger()
+  const dataVersion = useDataVersionStore((state) => state.dataVersion)
+  return useMemo(() => ({ dataVersion, result: query(ledger) }), [dataVersion, ledger, query])
+    .result
+}

@@ -1,0 +1,3 @@
+export const onboarding = {
+  tagline: 'Say a cost, see the profit',
+}

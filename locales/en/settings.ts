@@ -1,0 +1,21 @@
+export const settings = {
+  title: 'Settings',
+  profile: 'Your name and village',
+  profileHint: 'They are printed on reports and agreements.',
+  farmerName: 'Your name',
+  village: 'Village',
+  languageGroup: 'Language and voice',
+  language: 'Language',
+  speechLanguage: 'Language you speak',
+  sameAsInterface: 'Same as the app',
+  offlineSpeech: 'Speaking without internet',
+  offlineModel: {
+    downloadable: 'Tap to download the language',
+    requested: 'Download requested',
+    installed: 'The language is on this phone',
+  },
+  downloadFailed: 'The download failed. Check the internet and try again.',
+  measuresGroup: 'Measures',
+  areaUnit: 'Show area in',
+  maundWeight: 'Weight of one man',
+}

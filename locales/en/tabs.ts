@@ -1,0 +1,4 @@
+export const tabs = {
+  Home: 'Home',
+  Fields: 'Fields',
+}

@@ -1,0 +1,25 @@
+import type { fields as english } from '../en/fields'
+
+export const fields: typeof english = {
+  title: 'ખેતર',
+  add: 'ખેતર ઉમેરો',
+  newTitle: 'નવું ખેતર',
+  editTitle: 'ખેતર સુધારો',
+  name: 'ખેતરનું નામ',
+  namePlaceholder: 'જેમ કે, કૂવાવાળું',
+  nameRequired: 'ખેતરનું નામ લખો.',
+  nameTaken: 'આ નામનું બીજું ખેતર છે.',
+  surveyNumberOptional: 'સર્વે નંબર (હોય તો)',
+  areaOptional: 'માપ (ખબર હોય તો)',
+  areaUnknown: 'માપ લખ્યું નથી',
+  noCrops: 'આ ખેતરમાં હજી પાક ઉમેર્યો નથી.',
+  archivedHeading: 'બંધ કરેલાં ખેતર',
+  archivedNotice: 'આ ખેતર બંધ કરેલું છે. તેની એન્ટ્રી હિસાબમાં ગણાય છે.',
+  archive: 'ખેતર બંધ કરો',
+  unarchive: 'ખેતર ફરી ચાલુ કરો',
+  delete: 'ખેતર કાઢી નાખો',
+  deleteTitle: 'ખેતર કાઢી નાખવું છે?',
+  deleteMessage: '{{name}} અને તેના પાક નીકળી જશે. તેમાં કોઈ એન્ટ્રી નથી.',
+  deleteBlockedTitle: 'આ ખેતરમાં એન્ટ્રી છે',
+  deleteBlockedMessage: '{{name}} કાઢી ન શકાય. તેને બંધ કરી શકો, હિસાબ સચવાઈ રહેશે.',
+}

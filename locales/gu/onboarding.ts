@@ -1,0 +1,5 @@
+import type { onboarding as english } from '../en/onboarding'
+
+export const onboarding: typeof english = {
+  tagline: 'ખર્ચ બોલો, નફો જુઓ',
+}

@@ -1,0 +1,6 @@
+import type { tabs as english } from '../en/tabs'
+
+export const tabs: typeof english = {
+  Home: 'હિસાબ',
+  Fields: 'ખેતર',
+}

@@ -1,0 +1,60 @@
+import type { terms as english } from '../en/terms'
+
+export const terms: typeof english = {
+  entryType: {
+    expense: 'ખર્ચ',
+    sale: 'વેચાણ',
+    advance: 'ઉપાડ',
+  },
+  income: 'આવક',
+  expenses: 'ખર્ચ',
+  crop: 'પાક',
+  field: 'ખેતર',
+  area: 'માપ',
+  surveyNumber: 'સર્વે નંબર',
+  sharecropper: 'ભાગિયા',
+  outcome: {
+    profit: 'નફો',
+    loss: 'નુકસાન',
+    unsold: 'હજી સુધી',
+    break_even: 'સરભર',
+    no_entries: 'એન્ટ્રી નથી',
+  },
+  category: {
+    seed: 'બિયારણ',
+    fertiliser: 'ખાતર',
+    pesticide: 'દવા',
+    labour: 'મજૂરી',
+    irrigation: 'પિયત',
+    machinery: 'ટ્રેક્ટર-સાધન',
+    rent: 'જમીન ભાડું',
+    transport: 'ગાડી ભાડું',
+    produce_sale: 'પાક વેચાણ',
+    other: 'પરચૂરણ',
+  },
+  seasonName: {
+    kharif: 'ચોમાસુ',
+    rabi: 'શિયાળુ',
+    summer: 'ઉનાળુ',
+  },
+  areaUnit: {
+    bigha: 'વીઘા',
+    acre: 'એકર',
+  },
+  quantityUnit: {
+    maund: 'મણ',
+    quintal: 'ક્વિન્ટલ',
+    kg: 'કિલો',
+    bag: 'થેલી',
+    litre: 'લિટર',
+    hour: 'કલાક',
+    worker_day: 'દાડી',
+  },
+  advanceKind: {
+    advance: 'ઉપાડ આપ્યો',
+    repayment: 'પાછા મળ્યા',
+    payout: 'ભાગ ચૂકવ્યો',
+  },
+  credit: 'ઉધાર',
+  cash: 'રોકડ',
+}

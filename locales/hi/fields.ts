@@ -1,0 +1,25 @@
+import type { fields as english } from '../en/fields'
+
+export const fields: typeof english = {
+  title: 'खेत',
+  add: 'खेत जोड़ें',
+  newTitle: 'नया खेत',
+  editTitle: 'खेत बदलें',
+  name: 'खेत का नाम',
+  namePlaceholder: 'जैसे, नहर वाला',
+  nameRequired: 'खेत का नाम लिखें।',
+  nameTaken: 'इस नाम का दूसरा खेत है।',
+  surveyNumberOptional: 'खसरा नंबर (हो तो)',
+  areaOptional: 'रकबा (पता हो तो)',
+  areaUnknown: 'रकबा नहीं लिखा',
+  noCrops: 'इस खेत में अभी फसल नहीं जोड़ी है।',
+  archivedHeading: 'बंद किए हुए खेत',
+  archivedNotice: 'यह खेत बंद किया हुआ है। इसकी एंट्री हिसाब में गिनी जाती हैं।',
+  archive: 'खेत बंद करें',
+  unarchive: 'खेत फिर चालू करें',
+  delete: 'खेत हटाएं',
+  deleteTitle: 'खेत हटाना है?',
+  deleteMessage: '{{name}} और उसकी फसलें हट जाएंगी। उसमें कोई एंट्री नहीं है।',
+  deleteBlockedTitle: 'इस खेत में एंट्री हैं',
+  deleteBlockedMessage: '{{name}} हटाया नहीं जा सकता। उसे बंद कर सकते हैं, हिसाब बना रहेगा।',
+}

@@ -1,0 +1,60 @@
+import type { terms as english } from '../en/terms'
+
+export const terms: typeof english = {
+  entryType: {
+    expense: 'खर्च',
+    sale: 'बिक्री',
+    advance: 'एडवांस',
+  },
+  income: 'आमदनी',
+  expenses: 'खर्च',
+  crop: 'फसल',
+  field: 'खेत',
+  area: 'रकबा',
+  surveyNumber: 'खसरा नंबर',
+  sharecropper: 'बटाईदार',
+  outcome: {
+    profit: 'मुनाफा',
+    loss: 'घाटा',
+    unsold: 'अभी तक',
+    break_even: 'बराबर',
+    no_entries: 'एंट्री नहीं',
+  },
+  category: {
+    seed: 'बीज',
+    fertiliser: 'खाद',
+    pesticide: 'दवाई',
+    labour: 'मजदूरी',
+    irrigation: 'सिंचाई',
+    machinery: 'ट्रैक्टर-मशीन',
+    rent: 'जमीन का किराया',
+    transport: 'गाड़ी भाड़ा',
+    produce_sale: 'फसल बिक्री',
+    other: 'अन्य',
+  },
+  seasonName: {
+    kharif: 'खरीफ',
+    rabi: 'रबी',
+    summer: 'जायद',
+  },
+  areaUnit: {
+    bigha: 'बीघा',
+    acre: 'एकड़',
+  },
+  quantityUnit: {
+    maund: 'मन',
+    quintal: 'क्विंटल',
+    kg: 'किलो',
+    bag: 'बोरी',
+    litre: 'लीटर',
+    hour: 'घंटा',
+    worker_day: 'दिहाड़ी',
+  },
+  advanceKind: {
+    advance: 'एडवांस दिया',
+    repayment: 'वापस मिले',
+    payout: 'हिस्सा चुकाया',
+  },
+  credit: 'उधार',
+  cash: 'नकद',
+}
