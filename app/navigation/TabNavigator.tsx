@@ -1,0 +1,11 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+
+import { TabBar } from './TabBar'
+import { FieldsScreen } from '../fields/FieldsScreen'
+import { HomeScreen } from '../home/HomeScreen'
+
+export const TabNavigator = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (props) => <TabBar {...props} />,
+  screens: { Home: HomeScreen, Fields: FieldsScreen },
+})

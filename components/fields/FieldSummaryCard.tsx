@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { AppText } from '@/components/ui/AppText'
+import { HeroAmount, HeroCard, HeroFigures, HeroPill } from '@/components/ui/HeroCard'
+import { COLORS } from '@/constants/theme'
+import { getFieldAreaM2 } from '@/domain/areaUnits'
+import type { Field } from '@/domain/records'
+import { useFormatter } from '@/hooks/useFormatter'
+
+export function FieldSummaryCard({ field }: { field: Field }): ReactNode {
+  const { t } = useTranslation()
+  const { formatArea } = useFormatter()
+  const areaM2 = getFieldAreaM2(field)
+  return (
+    <HeroCard>
+      <HeroPill label={t('terms.area')} />
+      {areaM2 === null ? (
+        <AppText variant="sectionTitle" color={COLORS.onDark}>
+          {t('fields.areaUnknown')}
+        </AppText>
+      ) : (
+        <HeroAmount text={formatArea(areaM2)} />
+      )}
+      {field.surveyNumber !== null && (
+        <HeroFigures figures={[{ label: t('terms.surveyNumber'), value: field.surveyNumber }]} />
+      )}
+    </HeroCard>
+  )
+}
