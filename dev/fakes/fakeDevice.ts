@@ -1,0 +1,32 @@
+import { type StoreApi, createStore } from 'zustand/vanilla'
+
+/** The switches of the simulated phone. The dev panel and the tests set them. */
+export interface FakeDeviceState {
+  isOnline: boolean
+  isForeground: boolean
+  isMicrophoneAllowed: boolean
+  hasSynthesizerVoices: boolean
+  isStorageFull: boolean
+}
+
+export type FakeDevice = StoreApi<FakeDeviceState>
+
+export function createFakeDevice(): FakeDevice {
+  return createStore<FakeDeviceState>(() => ({
+    isOnline: true,
+    isForeground: true,
+    isMicrophoneAllowed: true,
+    hasSynthesizerVoices: true,
+    isStorageFull: false,
+  }))
+}
+
+export function subscribeToSwitch(
+  device: FakeDevice,
+  key: keyof FakeDeviceState,
+  listener: (value: boolean) => void,
+): () => void {
+  return device.subscribe((state, previousState) => {
+    if (state[key] !== previousState[key]) listener(state[key])
+  })
+}

@@ -1,0 +1,52 @@
+import type { DatabaseFile, SqlValue } from '@/platform/DatabaseFile'
+import type { Database, SqlJsStatic, Statement } from 'sql.js'
+
+
+import type { FakeDevice } from './fakeDevice'
+
+/** Keeps the database between page loads. Without it, the database lives in memory. */
+export interface DatabasePersistence {
+  initialBytes: Uint8Array | undefined
+  saveBytes(bytes: Uint8Array): void
+}
+
+/** Real SQLite, compiled to WebAssembly. Its data outlives a connection, as a file's does. */
+export function createSqlJsDatabaseFile(
+  sqlJs: SqlJsStatic,
+  device: FakeDevice,
+  persistence?: DatabasePersistence,
+): DatabaseFile {
+  let database: Database = new sqlJs.Database(persistence?.initialBytes)
+
+  function runQuery<Row>(
+    sql: string,
+    parameters: SqlValue[],
+    readRow: (statement: Statement) => Row,
+  ): Row[] {
+    if (sql === 'commit' && device.getState().isStorageFull) {
+      throw new Error('database or disk is full')
+    }
+    const rows: Row[] = []
+    const statement = database.prepare(sql, parameters)
+    try {
+      while (statement.step()) rows.push(readRow(statement))
+    } finally {
+      statement.free()
+    }
+    if (sql === 'commit') persistence?.saveBytes(database.export())
+    return rows
+  }
+
+  return {
+    open: async () => ({
+      queryObjects: (sql, parameters) => runQuery(sql, parameters, (row) => row.getAsObject()),
+      queryArrays: (sql, parameters) => runQuery(sql, parameters, (row) => row.get()),
+      close: () => {},
+    }),
+    async remove() {
+      database.close()
+      database = new sqlJs.Database()
+      persistence?.saveBytes(database.export())
+    },
+  }
+}

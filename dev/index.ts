@@ -1,0 +1,23 @@
+// The browser preview: the same App as index.ts, with stand-ins for the phone.
+import '@expo/metro-runtime'
+
+import { registerRootComponent } from 'expo'
+import { get as readStoredValue, set as storeValue } from 'idb-keyval'
+import { createElement } from 'react'
+import initSqlJs from 'sql.js/dist/sql-wasm-browser.js'
+import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm'
+
+import { createFakeAdapters } from './fakes/createFakeAdapters'
+import { Preview } from './Preview'
+
+const DATABASE_KEY = 'database'
+
+async function startPreview(): Promise<void> {
+  const adapters = createFakeAdapters(await initSqlJs({ locateFile: () => wasmUrl }), {
+    initialBytes: await readStoredValue(DATABASE_KEY),
+    saveBytes: (bytes) => void storeValue(DATABASE_KEY, bytes),
+  })
+  registerRootComponent(() => createElement(Preview, { adapters }))
+}
+
+void startPreview()

@@ -1,0 +1,6 @@
+import type { FakeAdapters } from '../fakes/createFakeAdapters'
+
+export interface PanelProps {
+  adapters: FakeAdapters
+  restartApp: () => void
+}
