@@ -2,7 +2,6 @@ import { App } from '@/app/App'
 import { type ReactNode, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-
 import type { FakeAdapters } from './fakes/createFakeAdapters'
 import { DevPanel } from './panel/DevPanel'
 

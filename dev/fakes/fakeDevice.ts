@@ -5,6 +5,10 @@ export interface FakeDeviceState {
   isOnline: boolean
   isForeground: boolean
   isMicrophoneAllowed: boolean
+  isLocationAllowed: boolean
+  isLocationPrecise: boolean
+  isLocationEnabled: boolean
+  isScreenKeptAwake: boolean
   hasSynthesizerVoices: boolean
   isStorageFull: boolean
 }
@@ -16,6 +20,10 @@ export function createFakeDevice(): FakeDevice {
     isOnline: true,
     isForeground: true,
     isMicrophoneAllowed: true,
+    isLocationAllowed: true,
+    isLocationPrecise: true,
+    isLocationEnabled: true,
+    isScreenKeptAwake: false,
     hasSynthesizerVoices: true,
     isStorageFull: false,
   }))

@@ -1,7 +1,6 @@
 import type { DatabaseFile, SqlValue } from '@/platform/DatabaseFile'
 import type { Database, SqlJsStatic, Statement } from 'sql.js'
 
-
 import type { FakeDevice } from './fakeDevice'
 
 /** Keeps the database between page loads. Without it, the database lives in memory. */

@@ -1,4 +1,3 @@
-
 import { openLedger } from '@/db/ledger'
 import { LANGUAGES, type Language } from '@/domain/language'
 import type { ReactNode } from 'react'

@@ -4,6 +4,7 @@ import { DataControls } from './DataControls'
 import { DeviceControls } from './DeviceControls'
 import type { PanelProps } from './PanelProps'
 import { SpeechControls } from './SpeechControls'
+import { WalkControls } from './WalkControls'
 
 const PANEL_STYLE: CSSProperties = {
   display: 'grid',
@@ -20,6 +21,7 @@ export function DevPanel(props: PanelProps): ReactNode {
     <aside aria-label="Dev panel" style={PANEL_STYLE}>
       <DataControls {...props} />
       <SpeechControls {...props} />
+      <WalkControls {...props} />
       <DeviceControls {...props} />
     </aside>
   )

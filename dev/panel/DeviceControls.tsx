@@ -8,6 +8,9 @@ const SWITCHES: [key: keyof FakeDeviceState, label: string][] = [
   ['isOnline', 'Online'],
   ['isForeground', 'In the foreground'],
   ['isMicrophoneAllowed', 'Microphone allowed'],
+  ['isLocationAllowed', 'Location allowed'],
+  ['isLocationPrecise', 'Location precise'],
+  ['isLocationEnabled', 'Location switched on'],
   ['hasSynthesizerVoices', 'Has voices to read aloud'],
   ['isStorageFull', 'Storage full'],
 ]

@@ -1,7 +1,6 @@
 import { SPEECH_FAILURES } from '@/platform/SpeechEngine'
 import { type ReactNode, useState } from 'react'
 
-
 import type { PanelProps } from './PanelProps'
 
 export function SpeechControls({ adapters: { speechEngine } }: PanelProps): ReactNode {

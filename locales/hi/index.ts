@@ -1,4 +1,5 @@
 import { area } from './area'
+import { boundary } from './boundary'
 import { common } from './common'
 import { crops } from './crops'
 import { entry } from './entry'
@@ -14,6 +15,7 @@ import { voice } from './voice'
 
 export const hi = {
   area,
+  boundary,
   common,
   crops,
   entry,

@@ -5,8 +5,10 @@ import { systemClock } from '../Clock'
 import type { PlatformAdapters } from '../PlatformAdapters'
 import { appLifecycle } from './appLifecycle'
 import { databaseFile } from './databaseFile'
+import { locationService } from './locationService'
 import { NativeDatePicker } from './NativeDatePicker'
 import { createNetworkStatus } from './networkStatus'
+import { screenWakeLock } from './screenWakeLock'
 import { createSpeechEngine } from './speechEngine'
 import { speechSynthesizer } from './speechSynthesizer'
 
@@ -14,12 +16,15 @@ export function createNativeAdapters(): PlatformAdapters {
   const networkStatus = createNetworkStatus()
   return {
     appLifecycle,
+    BoundaryMap: null,
     clock: systemClock,
     createId: randomUUID,
     databaseFile,
     DatePicker: NativeDatePicker,
+    locationService,
     networkStatus,
     openSystemSettings: () => Linking.openSettings(),
+    screenWakeLock,
     speechEngine: createSpeechEngine(networkStatus),
     speechSynthesizer,
   }

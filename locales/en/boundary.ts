@@ -1,0 +1,3 @@
+export const boundary = {
+  title: 'Mark the boundary',
+}

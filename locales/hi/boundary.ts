@@ -1,0 +1,5 @@
+import type { boundary as english } from '../en/boundary'
+
+export const boundary: typeof english = {
+  title: 'मेड़ नापें',
+}

@@ -1,0 +1,5 @@
+import type { Coordinate } from '@/domain/records'
+
+export interface BoundaryMapProps {
+  points: Coordinate[]
+}

@@ -1,0 +1,5 @@
+export type LocationAccess = 'precise' | 'approximate' | 'denied'
+
+export interface LocationService {
+  requestAccess(): Promise<LocationAccess>
+}

@@ -1,0 +1,4 @@
+export interface ScreenWakeLock {
+  acquire(): Promise<void>
+  release(): Promise<void>
+}
