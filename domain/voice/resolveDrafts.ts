@@ -1,0 +1,133 @@
+import type { AdvanceKind } from '../records'
+import { isSale, resolveExpenseCategory } from './resolveCategory'
+import { resolveFigures } from './resolveFigures'
+import { isPurpose } from './splitClauses'
+import { filterKind, hasKind, isKind, type Token } from './tokens'
+import type { EntryDraft, ParseContext } from './types'
+
+function getOnlyId(ids: string[]): string | null {
+  return new Set(ids).size === 1 ? ids[0] : null
+}
+
+function getDefaultCropSeasonIds({ contextCropSeasonId, cropSeasons }: ParseContext): string[] {
+  if (contextCropSeasonId !== null) return [contextCropSeasonId]
+  return cropSeasons.length === 1 ? [cropSeasons[0].id] : []
+}
+
+/** Returns null when the clause names neither a crop nor a field. */
+function findCropSeasonIds(clause: Token[], context: ParseContext): string[] | null {
+  const cropNames = filterKind(clause, 'crop').map(({ cropName }) => cropName)
+  const fieldCropIds = filterKind(clause, 'field').flatMap(({ cropSeasonIds }) => cropSeasonIds)
+  if (cropNames.length === 0 && fieldCropIds.length === 0) return null
+  return context.cropSeasons
+    .filter(({ cropName }) => cropNames.length === 0 || cropNames.includes(cropName))
+    .filter(({ id }) => fieldCropIds.length === 0 || fieldCropIds.includes(id))
+    .map(({ id }) => id)
+}
+
+function isSharecropper(token: Token): boolean {
+  return token.kind === 'person'
+    ? token.sharecropperIds.length > 0
+    : token.kind === 'sharecropperRole'
+}
+
+function isAdvance(clause: Token[], context: ParseContext): boolean {
+  if (isSale(clause)) return false
+  if (hasKind(clause, 'advance')) return true
+  if (hasKind(clause, 'keyword', 'hire') || resolveExpenseCategory(clause) !== null) return false
+  return clause.some(isSharecropper) || Boolean(context.contextSharecropperId)
+}
+
+function resolveSharecropperId(clause: Token[], context: ParseContext): string | null {
+  const people = filterKind(clause, 'person')
+  if (people.length > 0) return getOnlyId(people.flatMap(({ sharecropperIds }) => sharecropperIds))
+  const namesUnknownPayee = clause.some(
+    (token, index) => token.kind === 'unknown' && isKind(clause[index + 1], 'to', 'honorific'),
+  )
+  if (namesUnknownPayee) return null
+  return context.contextSharecropperId ?? getOnlyId(context.sharecroppers.map(({ id }) => id))
+}
+
+/** Money that comes from the share-cropper is a repayment: "રમેશે આપ્યા", "सुरेश से मिले". */
+function resolveAdvanceKind(clause: Token[]): AdvanceKind {
+  if (hasKind(clause, 'repayment')) return 'repayment'
+  const words = clause.filter(({ kind }) => kind !== 'honorific')
+  const particle = words.find((_, index) => index > 0 && isSharecropper(words[index - 1]))
+  const isPayer =
+    isKind(particle, 'from', 'gave') || (isKind(particle, 'agent') && hasKind(clause, 'gave'))
+  return isPayer ? 'repayment' : 'advance'
+}
+
+function resolveDraft(
+  clause: Token[],
+  { cropSeasonIds, date }: Pick<EntryDraft, 'cropSeasonIds' | 'date'>,
+  context: ParseContext,
+): EntryDraft {
+  const figures = resolveFigures(clause, context.maundKg)
+  if (isAdvance(clause, context)) {
+    return {
+      ...createBlankDraft(date),
+      type: 'advance',
+      amountPaise: figures.amountPaise,
+      sharecropperId: resolveSharecropperId(clause, context),
+      advanceKind: resolveAdvanceKind(clause),
+    }
+  }
+  const type = isSale(clause) ? 'sale' : 'expense'
+  const isOnCredit = hasKind(clause, 'credit')
+  const counterpartyIds = filterKind(clause, 'person').flatMap((person) => person.counterpartyIds)
+  return {
+    ...createBlankDraft(date),
+    ...figures,
+    type,
+    category: type === 'sale' ? 'produce_sale' : resolveExpenseCategory(clause),
+    cropSeasonIds,
+    isOnCredit,
+    counterpartyId: isOnCredit ? getOnlyId(counterpartyIds) : null,
+  }
+}
+
+/** In "કપાસ 50,000 અને ઘઉં 30,000 માં વેચ્યા" one sale word or keyword serves both crops. */
+function shareElidedPurpose(clauses: Token[][]): Token[][] {
+  let donor = clauses.find((clause) => clause.some(isPurpose)) ?? []
+  return clauses.map((clause) => {
+    if (clause.some(isPurpose)) donor = clause
+    const isElided =
+      clause !== donor &&
+      !hasKind(clause, 'unknown', 'received') &&
+      [clause, donor].every((tokens) => hasKind(tokens, 'crop', 'field'))
+    // A verb of its own, such as "bought", rules out a shared sale word.
+    const sharedTokens = hasKind(clause, 'verb', 'gave', 'expense')
+      ? filterKind(donor, 'keyword', 'hire')
+      : filterKind(donor, 'keyword', 'hire', 'sale')
+    return isElided ? [...clause, ...sharedTokens] : clause
+  })
+}
+
+export function createBlankDraft(date: EntryDraft['date']): EntryDraft {
+  return {
+    type: 'expense',
+    amountPaise: null,
+    category: null,
+    cropSeasonIds: [],
+    date,
+    quantity: null,
+    quantityUnit: null,
+    unitPricePaise: null,
+    sharecropperId: null,
+    advanceKind: null,
+    isOnCredit: false,
+    counterpartyId: null,
+  }
+}
+
+/** Builds one draft for each clause. A clause with no crop or date has those of the one before. */
+export function resolveDrafts(clauses: Token[][], context: ParseContext): EntryDraft[] {
+  let cropSeasonIds = getDefaultCropSeasonIds(context)
+  let date = context.today
+  return shareElidedPurpose(clauses).map((clause) => {
+    cropSeasonIds = findCropSeasonIds(clause, context) ?? [...cropSeasonIds]
+    date = filterKind(clause, 'date')[0]?.date ?? date
+    return resolveDraft(clause, { cropSeasonIds, date }, context)
+  })
+}

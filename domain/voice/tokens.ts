@@ -1,0 +1,141 @@
+import type { ExpenseCategory } from '../categories'
+import type { LocalDate } from '../dates'
+import type { QuantityUnit } from '../quantity'
+
+/** What a number can count. Only a `QuantityUnit` is stored, but any unit can carry a rate. */
+export type Unit =
+  | QuantityUnit
+  | 'tonne'
+  | 'gram'
+  | 'millilitre'
+  | 'bigha'
+  | 'acre'
+  | 'hectare'
+  | 'minute'
+  | 'day'
+  | 'week'
+  | 'month'
+  | 'year'
+  | 'piece'
+  | 'specification'
+
+/** A word class whose words carry no value. */
+export type Marker =
+  | 'currency'
+  | 'paise'
+  | 'decimalPoint'
+  | 'conjunction'
+  | 'pause'
+  | 'correction'
+  // ના and `no` mean both "of" and "no".
+  | 'ofOrCorrection'
+  | 'of'
+  | 'in'
+  | 'to'
+  // ને means both "to" and "and".
+  | 'toOrConjunction'
+  | 'from'
+  | 'agent'
+  | 'or'
+  | 'per'
+  | 'article'
+  | 'rateNoun'
+  | 'ratePrefix'
+  | 'rateSuffix'
+  // વાળું and वाला: "two bags of the 1,350 kind".
+  | 'ofKind'
+  | 'total'
+  | 'expense'
+  | 'sale'
+  | 'received'
+  | 'deduction'
+  | 'advance'
+  | 'repayment'
+  | 'sharecropperRole'
+  | 'honorific'
+  | 'credit'
+  | 'hire'
+  | 'land'
+  | 'market'
+  | 'numberLabel'
+  | 'dayOfMonth'
+  | 'ago'
+  | 'gave'
+  | 'verb'
+  | 'filler'
+
+export type Token =
+  | { kind: Marker }
+  | { kind: 'unknown'; word: string }
+  | {
+      kind: 'number'
+      /** NaN when the number cannot be read, such as "12,50". */
+      value: number
+      /** `tens` takes a following digit word, as in "fifty two". `clock` is "8:30" for 8.5. */
+      form: 'word' | 'tens' | 'homograph' | 'digits' | 'clock'
+      hasRupeeSign?: boolean
+    }
+  | { kind: 'multiplier'; value: number; isHomograph?: boolean }
+  | { kind: 'fraction'; offset: number }
+  | { kind: 'unit'; unit: Unit }
+  | { kind: 'keyword'; category: ExpenseCategory; isWeak: boolean }
+  | { kind: 'crop'; cropName: string }
+  | { kind: 'field'; cropSeasonIds: string[] }
+  | { kind: 'person'; sharecropperIds: string[]; counterpartyIds: string[] }
+  | { kind: 'relativeDay'; daysAgo: number }
+  | { kind: 'weekday'; weekdayIndex: number }
+  | { kind: 'month'; monthIndex: number }
+  // Later stages produce the kinds below. A null value is a number that could not be read.
+  | { kind: 'identifier' }
+  | { kind: 'numeral'; value: number | null; hasCurrency: boolean; hasMultiplier: boolean }
+  | { kind: 'quantity'; value: number | null; unit: Unit }
+  | { kind: 'rate'; value: number | null; unit: Unit | null }
+  | { kind: 'date'; date: LocalDate }
+
+export type TokenKind = Token['kind']
+export type TokenOf<Kind extends TokenKind> = Token & { kind: Kind }
+
+/** Replaces `length` input items with `tokens`. */
+export interface Match {
+  tokens: Token[]
+  length: number
+}
+
+export function isKind<Kind extends TokenKind>(
+  token: Token | undefined,
+  ...kinds: Kind[]
+): token is TokenOf<Kind> {
+  return token !== undefined && kinds.includes(token.kind as Kind)
+}
+
+export function filterKind<Kind extends TokenKind>(
+  tokens: Token[],
+  ...kinds: Kind[]
+): TokenOf<Kind>[] {
+  return tokens.filter((token): token is TokenOf<Kind> => kinds.includes(token.kind as Kind))
+}
+
+export function hasKind(tokens: Token[], ...kinds: TokenKind[]): boolean {
+  return tokens.some((token) => kinds.includes(token.kind))
+}
+
+export type NumberPart = TokenOf<'number' | 'multiplier' | 'fraction'>
+
+export function isNumberPart(token: Token | undefined): token is NumberPart {
+  return isKind(token, 'number', 'multiplier', 'fraction')
+}
+
+/** Scans left to right, replacing each match and keeping the tokens between matches. */
+export function rewriteTokens(
+  tokens: Token[],
+  findMatch: (tokens: Token[], index: number) => Match | null,
+): Token[] {
+  const output: Token[] = []
+  for (let index = 0; index < tokens.length;) {
+    const match = findMatch(tokens, index)
+    if (match === null) output.push(tokens[index])
+    else output.push(...match.tokens)
+    index += match?.length ?? 1
+  }
+  return output
+}
