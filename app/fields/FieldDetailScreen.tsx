@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { FieldBoundaryCard } from '@/components/fields/FieldBoundaryCard'
 import { FieldSummaryCard } from '@/components/fields/FieldSummaryCard'
 import { AlertRow } from '@/components/ui/AlertRow'
 import { attemptWrite } from '@/components/ui/attemptWrite'
@@ -12,8 +13,10 @@ import { Screen } from '@/components/ui/Screen'
 import { SectionHeader } from '@/components/ui/SectionHeader'
 import { getCropStyle } from '@/constants/cropStyles'
 import { TONES } from '@/constants/theme'
+import { deleteBoundaryDraft } from '@/db/boundaryDrafts'
 import { listCrops } from '@/db/cropSeasons'
 import { deleteField, hasFieldEntries, listFields } from '@/db/fields'
+import { runTransaction } from '@/db/ledger'
 import { updateRecord } from '@/db/records'
 import { compareSeasons } from '@/domain/seasons'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -51,6 +54,13 @@ export function FieldDetailScreen({ route }: StaticScreenProps<{ fieldId: string
     if (isConfirmed) saveArchived(true)
   }
 
+  function deleteFieldAndDraft(): void {
+    runTransaction(ledger, () => {
+      deleteField(ledger, fieldId)
+      deleteBoundaryDraft(ledger, fieldId)
+    })
+  }
+
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('fields.deleteTitle'),
@@ -58,7 +68,7 @@ export function FieldDetailScreen({ route }: StaticScreenProps<{ fieldId: string
       confirmLabel: t('common.delete'),
       isDestructive: true,
     })
-    if (!isConfirmed || !attemptWrite(() => deleteField(ledger, fieldId)).isWritten) return
+    if (!isConfirmed || !attemptWrite(deleteFieldAndDraft).isWritten) return
     showToast(t('common.deleted', { description: name }))
     navigation.goBack()
   }
@@ -100,6 +110,10 @@ export function FieldDetailScreen({ route }: StaticScreenProps<{ fieldId: string
     >
       {field.archived && <AlertRow icon="archive" message={t('fields.archivedNotice')} />}
       <FieldSummaryCard field={field} />
+      <FieldBoundaryCard
+        field={field}
+        onEdit={() => navigation.navigate('BoundaryEditor', { fieldId })}
+      />
       <SectionHeader title={t('home.crops')} />
       {crops.length === 0 && (
         <AlertRow severity="info" icon="sprout" message={t('fields.noCrops')} />

@@ -13,6 +13,7 @@ import {
   readTypedAreaM2,
 } from '@/components/area/typedArea'
 import { useBighaConfirmation } from '@/components/area/useBighaConfirmation'
+import { AlertRow } from '@/components/ui/AlertRow'
 import { Button } from '@/components/ui/Button'
 import { FormTextField } from '@/components/ui/formFields'
 import { createNameRule } from '@/components/ui/formRules'
@@ -22,6 +23,7 @@ import { updateRecord } from '@/db/records'
 import { getSettings } from '@/db/settings'
 import type { Field } from '@/domain/records'
 import { cleanName, foldText } from '@/domain/text'
+import { useFormatter } from '@/hooks/useFormatter'
 import { useLedger, useLedgerQuery } from '@/hooks/useLedger'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 
@@ -51,6 +53,7 @@ export function FieldFormScreen({ route }: StaticScreenProps<{ fieldId?: string 
   const { t } = useTranslation()
   const navigation = useNavigation()
   const ledger = useLedger()
+  const { formatArea } = useFormatter()
   const fields = useLedgerQuery(listFields)
   const field = fields.find((candidate) => candidate.id === fieldId)
   const { form, isDirty, submitForm } = useSchemaForm<FieldFormValues>(
@@ -102,6 +105,12 @@ export function FieldFormScreen({ route }: StaticScreenProps<{ fieldId?: string 
       />
       <FormAreaField control={form.control} name="area" label={t('fields.areaOptional')} />
       <AreaUnitControl />
+      {field?.areaM2 ? (
+        <AlertRow
+          severity="info"
+          message={t('boundary.formHint', { area: formatArea(field.areaM2) })}
+        />
+      ) : null}
       <FormTextField
         control={form.control}
         name="surveyNumber"

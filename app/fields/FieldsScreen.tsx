@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { BoundaryThumbnail } from '@/components/boundary/BoundaryThumbnail'
 import { Button } from '@/components/ui/Button'
 import { ListRow } from '@/components/ui/ListRow'
 import { Screen } from '@/components/ui/Screen'
 import { SectionHeader } from '@/components/ui/SectionHeader'
+import { listDraftFieldIds } from '@/db/boundaryDrafts'
 import { listCrops } from '@/db/cropSeasons'
 import { listFields } from '@/db/fields'
-import { getFieldAreaM2 } from '@/domain/areaUnits'
 import { isCropActive } from '@/domain/crops'
 import type { Field } from '@/domain/records'
 import { useFormatter } from '@/hooks/useFormatter'
@@ -25,10 +26,16 @@ export function FieldsScreen(): ReactNode {
   const { formatArea, formatCropName } = useFormatter()
   const fields = useLedgerQuery(listFields)
   const activeCrops = useLedgerQuery(listCrops).filter((crop) => isCropActive(crop, today))
+  const draftFieldIds = useLedgerQuery(listDraftFieldIds)
   const archivedFields = fields.filter((field) => field.archived)
 
+  function describeArea({ manualAreaM2, areaM2 }: Field): string {
+    if (manualAreaM2 !== null) return formatArea(manualAreaM2)
+    if (areaM2 !== null) return t('boundary.aboutArea', { area: formatArea(areaM2) })
+    return t('fields.areaUnknown')
+  }
+
   function renderField(field: Field): ReactNode {
-    const areaM2 = getFieldAreaM2(field)
     const cropNames = activeCrops
       .filter((crop) => crop.fieldId === field.id)
       .map((crop) => formatCropName(crop.cropName))
@@ -36,9 +43,11 @@ export function FieldsScreen(): ReactNode {
       <ListRow
         key={field.id}
         icon="land-plot"
+        leading={field.boundary && <BoundaryThumbnail boundary={field.boundary} />}
         title={field.name}
         caption={joinFacts(
-          areaM2 === null ? t('fields.areaUnknown') : formatArea(areaM2),
+          describeArea(field),
+          draftFieldIds.includes(field.id) && t('boundary.unsavedShort'),
           [...new Set(cropNames)].join(', '),
         )}
         onPress={() => navigation.navigate('FieldDetail', { fieldId: field.id })}

@@ -12,9 +12,10 @@ export function FieldSummaryCard({ field }: { field: Field }): ReactNode {
   const { t } = useTranslation()
   const { formatArea } = useFormatter()
   const areaM2 = getFieldAreaM2(field)
+  const isMeasured = field.manualAreaM2 === null && field.areaM2 !== null
   return (
     <HeroCard>
-      <HeroPill label={t('terms.area')} />
+      <HeroPill label={isMeasured ? t('boundary.approximateArea') : t('terms.area')} />
       {areaM2 === null ? (
         <AppText variant="sectionTitle" color={COLORS.onDark}>
           {t('fields.areaUnknown')}
