@@ -13,13 +13,16 @@ const CORRECTABLE_KINDS: TokenKind[] = [
 /** How many tokens a correction reaches in each direction. */
 const MAX_CORRECTION_DISTANCE = 8
 
-/** ના is "no" after a pause or between two like values, and "of" otherwise. */
+/** ના is "no" after a pause or a verb, or between two like values, and "of" otherwise. */
 function resolveParticle(token: Token, index: number, tokens: Token[]): Token {
   if (token.kind !== 'ofOrCorrection') return token
   const previous: Token | undefined = tokens[index - 1]
   const next = tokens[isKind(tokens[index + 1], 'pause') ? index + 2 : index + 1]
   const isBetweenValues = isKind(previous, 'numeral', 'quantity') && next?.kind === previous.kind
-  return { kind: isBetweenValues || isKind(previous, 'pause') ? 'correction' : 'of' }
+  return {
+    kind:
+      isBetweenValues || isKind(previous, 'pause', 'verb', 'gave', 'filler') ? 'correction' : 'of',
+  }
 }
 
 /** Lists the values that follow a correction word, up to the next conjunction. */
@@ -47,6 +50,21 @@ function removeReplacedValues(spoken: Token[], replacements: Token[]): Token[] {
   return spoken.filter(({ kind }, index) => index < start || !replacedKinds.includes(kind))
 }
 
+/** In "વીસ હજાર, નહીં, પચીસ" the speaker repeats only the part that was wrong. */
+function isPartialRepair(spoken: Token | undefined, replacement: Token | undefined): boolean {
+  if (!isKind(spoken, 'numeral') || !isKind(replacement, 'numeral')) return false
+  const isMuchSmaller = (replacement.value ?? 0) < (spoken.value ?? 0) / 2
+  return (
+    isMuchSmaller &&
+    (replacement.multiplierCount < spoken.multiplierCount || (replacement.value ?? 0) < 100)
+  )
+}
+
+function blankPartialRepair(token: Token, index: number, tokens: Token[]): Token {
+  const isRepair = token.kind === 'numeral' && isKind(tokens[index - 1], 'correction')
+  return isRepair && isPartialRepair(tokens[index - 2], token) ? { ...token, value: null } : token
+}
+
 /** Applies self-corrections: "X, no, Y" keeps Y. */
 export function applyCorrections(spokenTokens: Token[]): Token[] {
   const tokens = spokenTokens
@@ -56,6 +74,7 @@ export function applyCorrections(spokenTokens: Token[]): Token[] {
         token.kind !== 'pause' ||
         !(isKind(all[index - 1], 'correction') || isKind(all[index + 1], 'correction')),
     )
+    .map(blankPartialRepair)
   const output: Token[] = []
   tokens.forEach((token, index) => {
     if (token.kind !== 'correction') {

@@ -18,6 +18,8 @@ export interface LexiconEntry {
 
 /** A phrase's key is the keys of its words, joined by spaces. */
 export interface Lexicon {
+  /** Tells apart listed words that share a spelling key, such as कट्टे (bags) and कटे (deducted). */
+  literal: Map<string, Token>
   spelling: Map<string, Token>
   phonetic: Map<string, Token>
   /** The length of the longest phrase that starts with a word, by that word's phonetic key. */
@@ -78,7 +80,12 @@ export function buildLexicon(
   entries: LexiconEntry[],
   mergeTokens: (first: Token, second: Token) => Token,
 ): Lexicon {
-  const lexicon: Lexicon = { spelling: new Map(), phonetic: new Map(), phraseLengths: new Map() }
+  const lexicon: Lexicon = {
+    literal: new Map(),
+    spelling: new Map(),
+    phonetic: new Map(),
+    phraseLengths: new Map(),
+  }
   const addToken = (tokensByKey: Map<string, Token>, keys: string[], token: Token): void => {
     const key = keys.join(' ')
     const existingToken = tokensByKey.get(key)
@@ -86,6 +93,7 @@ export function buildLexicon(
   }
   for (const { words, token } of entries) {
     const phoneticKeys = words.map(getPhoneticKey)
+    addToken(lexicon.literal, words, token)
     addToken(lexicon.spelling, words.map(getSpellingKey), token)
     addToken(lexicon.phonetic, phoneticKeys, token)
     if (words.length > (lexicon.phraseLengths.get(phoneticKeys[0]) ?? 1)) {

@@ -15,10 +15,13 @@ interface Stem {
   isInflected: boolean
 }
 
-type KeyKind = 'spelling' | 'phonetic'
+type KeyKind = 'literal' | 'spelling' | 'phonetic'
 
-const KEY_KINDS: KeyKind[] = ['spelling', 'phonetic']
-const KEY_FUNCTIONS = { spelling: getSpellingKey, phonetic: getPhoneticKey }
+const KEY_FUNCTIONS = {
+  literal: (word: string): string => word,
+  spelling: getSpellingKey,
+  phonetic: getPhoneticKey,
+}
 
 /** Shorter phonetic keys are shared by too many unrelated words. */
 const MIN_DISTINCTIVE_KEY_LENGTH = 4
@@ -74,7 +77,7 @@ function findInEitherLanguage(key: string, keyKind: KeyKind): Token | undefined 
 
 function findRomanToken(key: string, keyKind: KeyKind, context: LookupContext): Token | undefined {
   const { language, farmLexicon } = context
-  const isDistinctive = keyKind === 'spelling' || key.length >= MIN_DISTINCTIVE_KEY_LENGTH
+  const isDistinctive = keyKind !== 'phonetic' || key.length >= MIN_DISTINCTIVE_KEY_LENGTH
   return (
     farmLexicon[keyKind].get(key) ??
     (language === 'en' ? undefined : getLexicon(language)[keyKind].get(key)) ??
@@ -112,12 +115,12 @@ function findToken(words: string[], keyKind: KeyKind, context: LookupContext): T
  * હજારનું, "હજાર નું" and "हज़ार का" give the same two tokens.
  */
 export function lookUpWords(words: string[], context: LookupContext): Token[] | null {
-  const exactToken = findToken(words, 'spelling', context)
+  const exactToken = findToken(words, 'literal', context)
   if (exactToken) return [exactToken]
 
   const leadingWords = words.slice(0, -1)
   const stems = listStems(words[words.length - 1])
-  for (const keyKind of KEY_KINDS) {
+  for (const keyKind of ['spelling', 'phonetic'] as const) {
     for (const stem of stems) {
       const token = findToken([...leadingWords, stem.text], keyKind, context)
       if (token && canTakeForm(token, stem)) {

@@ -5,9 +5,10 @@ import {
   parseLocalDate,
   toLocalDate,
 } from '../dates'
-import { isKind, type Match, rewriteTokens, type Token } from './tokens'
+import { hasKind, isKind, type Match, rewriteTokens, type Token } from './tokens'
 
 const NUMERIC_DATE = /^(\d{1,2})[/.-](\d{1,2})[/.-](?:20)?(\d\d)$|^(\d{1,2})\/(\d{1,2})$/
+const COMMON_FRACTIONS = ['1/2', '1/4', '3/4']
 const MAX_DAY_OF_MONTH = 31
 const MAX_PERIODS_AGO = 366
 /** Reaches the last 29 February. */
@@ -35,7 +36,7 @@ function findRecentDate(
 /** Reads a typed date, day first: `5/1`, `5/1/27`, `05-01-2027`. */
 export function parseNumericDate(word: string, today: LocalDate): LocalDate | null {
   const match = NUMERIC_DATE.exec(word)
-  if (match === null) return null
+  if (match === null || COMMON_FRACTIONS.includes(word)) return null
   const [day, month, year] = match.slice(1).filter(Boolean).map(Number)
   return findRecentDate(today, day, month - 1, year === undefined ? undefined : 2000 + year)
 }
@@ -53,12 +54,16 @@ function createMatch(date: LocalDate | null, length: number): Match {
 
 /** "ત્રણ દિવસ પહેલાં", "2 weeks ago". */
 function matchPeriodAgo(tokens: Token[], index: number, today: LocalDate): Match | null {
-  const count = readCount(tokens[index], MAX_PERIODS_AGO)
-  const period = tokens[index + 1]
-  if (count === null || !isKind(period, 'unit') || !isKind(tokens[index + 2], 'ago')) return null
-  if (period.unit === 'day') return createMatch(addDaysToDate(today, -count), 3)
-  if (period.unit === 'week') return createMatch(addDaysToDate(today, -7 * count), 3)
-  return period.unit === 'month' ? createMatch(addMonthsToDate(today, -count), 3) : null
+  const hasCount = tokens[index].kind === 'numeral'
+  const count = hasCount ? readCount(tokens[index], MAX_PERIODS_AGO) : 1
+  const length = hasCount ? 3 : 2
+  const period = tokens[index + length - 2]
+  // English "back" is also a repayment word.
+  const isPast = isKind(tokens[index + length - 1], 'ago', 'repayment')
+  if (count === null || !isKind(period, 'unit') || !isPast) return null
+  if (period.unit === 'day') return createMatch(addDaysToDate(today, -count), length)
+  if (period.unit === 'week') return createMatch(addDaysToDate(today, -7 * count), length)
+  return period.unit === 'month' ? createMatch(addMonthsToDate(today, -count), length) : null
 }
 
 /** "पांच तारीख", "25 ડિસેમ્બર", "5th of January 2027". */
@@ -70,7 +75,10 @@ function matchDayFirst(tokens: Token[], index: number, today: LocalDate): Match 
   const monthPosition = isKind(tokens[end], 'of') ? end + 1 : end
   const month = tokens[monthPosition]
   if (!isKind(month, 'month')) {
-    return end > index + 1 ? createMatch(findRecentDate(today, day), end - index) : null
+    if (end === index + 1) return null
+    const isLastMonth = hasKind(tokens.slice(Math.max(index - 2, 0), end + 2), 'lastMonth')
+    const latestDate = isLastMonth ? addDaysToDate(today, -parseLocalDate(today).getDate()) : today
+    return createMatch(findRecentDate(latestDate, day), end - index)
   }
   const currentYear = parseLocalDate(today).getFullYear()
   const year = readCount(tokens[monthPosition + 1], currentYear) ?? 0
@@ -100,6 +108,7 @@ export function parseDates(tokens: Token[], today: LocalDate): Token[] {
       const daysAgo = (parseLocalDate(today).getDay() - token.weekdayIndex + 7) % 7
       return createMatch(addDaysToDate(today, -daysAgo), 1)
     }
+    if (token.kind === 'unit') return matchPeriodAgo(tokens, index, today)
     if (token.kind !== 'numeral') return matchDayLast(tokens, index, today)
     return matchPeriodAgo(tokens, index, today) ?? matchDayFirst(tokens, index, today)
   })

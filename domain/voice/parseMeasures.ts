@@ -1,6 +1,14 @@
-import { filterKind, isKind, type Match, rewriteTokens, type Token, type Unit } from './tokens'
+import {
+  filterKind,
+  isKind,
+  type Match,
+  mayBeAmount,
+  rewriteTokens,
+  type Token,
+  type Unit,
+} from './tokens'
 
-const WEIGHT_UNITS: Unit[] = ['kg', 'maund', 'quintal', 'tonne']
+export const WEIGHT_UNITS: Unit[] = ['kg', 'maund', 'quintal', 'tonne']
 
 /** Returns how many `toUnit` make one `fromUnit`, or null when the two do not convert. */
 export function getConversionFactor(fromUnit: Unit, toUnit: Unit, maundKg: number): number | null {
@@ -37,6 +45,24 @@ function matchQuantity(tokens: Token[], index: number, maundKg: number): Match |
   return { tokens: [quantity], length: 2 }
 }
 
+/** A keyword after a small number is counted: "4 लेबर", "બે ટ્રેક્ટર ખાતર", "દસ પંપ". */
+function matchCountedKeyword(tokens: Token[], index: number): Match | null {
+  const count = tokens[index]
+  const keyword = tokens[index + 1]
+  if (count.kind !== 'numeral' || mayBeAmount(count) || !isKind(keyword, 'keyword')) return null
+  if (keyword.category === 'labour' && !keyword.isWeak) {
+    return { tokens: [{ kind: 'quantity', value: count.value, unit: 'worker_day' }], length: 2 }
+  }
+  if (!['machinery', 'transport', 'irrigation'].includes(keyword.category)) return null
+  return {
+    tokens: [
+      { kind: 'quantity', value: count.value, unit: 'load' },
+      { ...keyword, isWeak: true },
+    ],
+    length: 2,
+  }
+}
+
 function createRate(numeral: { value: number | null }, unit: Unit | null, length: number): Match {
   return { tokens: [{ kind: 'rate', value: numeral.value, unit }], length }
 }
@@ -63,7 +89,7 @@ function matchTrailingRate(tokens: Token[], index: number, quantityCount: number
     return createRate(numeral, third.unit, 3 + countRateSuffix(tokens, index + 3))
   }
   // "300 a bag", "1350 की बोरी". "500 રૂપિયા મજૂરને" is a payment to a worker.
-  const unitOffset = (isOf(second) || isKind(second, 'article')) && quantityCount > 0 ? 2 : 1
+  const unitOffset = (isOf(second) || isKind(second, 'perOrFiller')) && quantityCount > 0 ? 2 : 1
   const unitWord = tokens[index + unitOffset]
   if (isKind(unitWord, 'unit')) {
     const suffixLength = countRateSuffix(tokens, index + unitOffset + 1)
@@ -72,6 +98,11 @@ function matchTrailingRate(tokens: Token[], index: number, quantityCount: number
     if (suffixLength > 0 || isWeight || (quantityCount > 0 && !isPayee)) {
       return createRate(numeral, unitWord.unit, unitOffset + 1 + suffixLength)
     }
+  }
+  // "300 ની એક થેલી".
+  if (isOf(second) && isKind(third, 'numeral', 'quantity') && third.value === 1) {
+    const unit = third.kind === 'quantity' ? third.unit : null
+    if (quantityCount > (unit === null ? 0 : 1)) return createRate(numeral, unit, 3)
   }
   if (isKind(second, 'ofKind') && quantityCount > 0) return createRate(numeral, null, 2)
   const suffixLength = countRateSuffix(tokens, index + 1)
@@ -85,7 +116,11 @@ function readRatePrefix(
   quantityCount: number,
 ): { unit: Unit | null; length: number } | null {
   const [first, second] = tokens.slice(index, index + 2)
-  if (isKind(first, 'rateNoun', 'ratePrefix')) return { unit: null, length: isOf(second) ? 2 : 1 }
+  if (isKind(first, 'rateNoun', 'ratePrefix')) {
+    const hasLink =
+      isOf(second) || (first.kind === 'rateNoun' && isKind(second, 'filler', 'pause', 'received'))
+    return { unit: null, length: hasLink ? 2 : 1 }
+  }
   if (first.kind === 'per' && isKind(second, 'unit')) {
     const hasParticle = isOf(tokens[index + 2]) || isKind(tokens[index + 2], 'to')
     return { unit: second.unit, length: hasParticle ? 3 : 2 }
@@ -97,6 +132,14 @@ function readRatePrefix(
     return { unit: first.unit, length: rateWordOffset + 1 }
   }
   const isWeight = WEIGHT_UNITS.includes(first.unit)
+  if (
+    first.kind === 'unit' &&
+    isKind(second, 'numeral') &&
+    quantityCount > 0 &&
+    (isWeight || first.unit === 'hour')
+  ) {
+    return { unit: first.unit, length: 1 }
+  }
   return isOf(second) && (isWeight || quantityCount > 0) ? { unit: first.unit, length: 2 } : null
 }
 
@@ -122,16 +165,30 @@ function matchQuantityAsRate(tokens: Token[], index: number, quantityCount: numb
   return createRate(token, token.unit, 1 + suffixLength)
 }
 
+/** In "50 किलो की 4 बोरी" the weight only describes the bags. */
+function matchPackSize(tokens: Token[], index: number): Match | null {
+  const isLinked = isOf(tokens[index + 1]) || isKind(tokens[index + 1], 'ofKind')
+  const pack = tokens[index + 2]
+  const isPack = isKind(pack, 'quantity') && (pack.unit === 'bag' || pack.unit === 'piece')
+  const size = tokens[index]
+  return size.kind === 'quantity' && isLinked && isPack && size.unit !== pack.unit
+    ? { tokens: [], length: 2 }
+    : null
+}
+
 /** Turns the numerals that are quantities or rates into such tokens. The others may be amounts. */
 export function parseMeasures(numeralTokens: Token[], maundKg: number): Token[] {
-  const tokens = rewriteTokens(numeralTokens, (_, index) =>
-    matchQuantity(numeralTokens, index, maundKg),
+  const tokens = rewriteTokens(
+    numeralTokens,
+    (_, index) =>
+      matchQuantity(numeralTokens, index, maundKg) ?? matchCountedKeyword(numeralTokens, index),
   )
   const quantityCount = filterKind(tokens, 'quantity').length
   return rewriteTokens(tokens, (_, index) =>
     tokens[index].kind === 'numeral'
       ? matchTrailingRate(tokens, index, quantityCount)
       : (matchLeadingRate(tokens, index, quantityCount) ??
-        matchQuantityAsRate(tokens, index, quantityCount)),
+        matchQuantityAsRate(tokens, index, quantityCount) ??
+        matchPackSize(tokens, index)),
   )
 }

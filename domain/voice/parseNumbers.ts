@@ -1,11 +1,12 @@
 import { evaluateNumeral } from './evaluateNumeral'
-import { resemblesNumber } from './resemblesNumber'
+import { mayBePartial } from './mayBePartial'
 import { resolveNumberWords } from './resolveNumberWords'
 import {
-  hasKind,
+  filterKind,
   isKind,
   isNumberPart,
   type Match,
+  mayBeAmount,
   type NumberPart,
   rewriteTokens,
   type Token,
@@ -51,28 +52,6 @@ function readContinuation(tokens: Token[], start: number, end: number): NumberPa
   return hasTwoPurposes ? [] : nextParts
 }
 
-/** True when a neighbour that was not understood may be a part of the numeral. */
-function mayBePartial(tokens: Token[], start: number, end: number, value: number): boolean {
-  const first = tokens[start]
-  const last = tokens[end - 1]
-  const previous: Token | undefined = tokens[start - 1]
-  const next: Token | undefined = tokens[end]
-  if (first.kind === 'multiplier' && isKind(previous, 'unknown', 'identifier', 'field', 'date')) {
-    return true
-  }
-  if (isKind(previous, 'unknown')) {
-    const isDigits = first.kind === 'number' && first.form === 'digits'
-    const mayBeLastPlace = !isDigits && value < 100 && !isKind(next, 'unit', 'dayOfMonth', 'month')
-    if (mayBeLastPlace || isNumberPart(tokens[start - 2]) || resemblesNumber(previous.word)) {
-      return true
-    }
-  }
-  if (!isKind(next, 'unknown')) return false
-  if (isNumberPart(tokens[end + 1]) || isKind(tokens[end + 1], 'currency')) return true
-  const isComplete = last.kind === 'number' && last.value >= 100
-  return !isComplete && resemblesNumber(next.word)
-}
-
 function matchNumeral(tokens: Token[], start: number): Match | null {
   if (!isNumberPart(tokens[start])) return null
   const parts = readParts(tokens, start)
@@ -85,13 +64,31 @@ function matchNumeral(tokens: Token[], start: number): Match | null {
     continuation = readContinuation(tokens, start, end)
   }
   const value = evaluateNumeral(parts)
+  const isUnsure = value === null || mayBePartial(tokens, start, end, value)
   const numeral: Token = {
     kind: 'numeral',
-    value: value === null || mayBePartial(tokens, start, end, value) ? null : value,
+    value: isUnsure ? null : value,
     hasCurrency: parts.some((part) => part.kind === 'number' && part.hasRupeeSign),
-    hasMultiplier: hasKind(parts, 'multiplier'),
+    multiplierCount: filterKind(parts, 'multiplier').length,
   }
   return { tokens: [numeral], length: end - start }
+}
+
+/** "બે કે ત્રણ હજાર", "दो से तीन बोरी" and "2000 or 2500" give no one value. */
+function matchRange(tokens: Token[], index: number): Match | null {
+  const low = tokens[index]
+  const high = tokens[index + 2]
+  if (low.kind !== 'numeral' || !isKind(high, 'numeral')) return null
+  const isLowIncomplete =
+    !low.hasCurrency &&
+    low.value !== null &&
+    low.value < 100 &&
+    (high.multiplierCount > 0 || !mayBeAmount(low))
+  const link = tokens[index + 1]
+  const isRange =
+    isKind(link, 'or', 'from') ||
+    (isLowIncomplete && isKind(link, 'pause', 'toPreposition', 'conjunction'))
+  return isRange ? { tokens: [{ ...high, value: null }], length: 3 } : null
 }
 
 /** Returns the rupee value of "પચાસ પૈસા". After 100 or more, પૈસા only means "money". */
@@ -125,5 +122,5 @@ function matchCurrency(tokens: Token[], index: number): Match | null {
 
 /** Replaces each run of number words, with its currency word and paise, by one `numeral`. */
 export function parseNumbers(tokens: Token[]): Token[] {
-  return rewriteTokens(rewriteTokens(resolveNumberWords(tokens), matchNumeral), matchCurrency)
+  return [matchNumeral, matchRange, matchCurrency].reduce(rewriteTokens, resolveNumberWords(tokens))
 }

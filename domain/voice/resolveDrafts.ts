@@ -4,6 +4,7 @@ import { resolveFigures } from './resolveFigures'
 import { isPurpose } from './splitClauses'
 import { filterKind, hasKind, isKind, type Token } from './tokens'
 import type { EntryDraft, ParseContext } from './types'
+import { HONORIFIC_SUFFIX } from './vocabulary/affixes'
 
 function getOnlyId(ids: string[]): string | null {
   return new Set(ids).size === 1 ? ids[0] : null
@@ -42,7 +43,11 @@ function resolveSharecropperId(clause: Token[], context: ParseContext): string |
   const people = filterKind(clause, 'person')
   if (people.length > 0) return getOnlyId(people.flatMap(({ sharecropperIds }) => sharecropperIds))
   const namesUnknownPayee = clause.some(
-    (token, index) => token.kind === 'unknown' && isKind(clause[index + 1], 'to', 'honorific'),
+    (token, index) =>
+      token.kind === 'unknown' &&
+      (isKind(clause[index + 1], 'to', 'agent', 'honorific') ||
+        isKind(clause[index - 1], 'toPreposition', 'fromPreposition', 'gave') ||
+        HONORIFIC_SUFFIX.test(token.word)),
   )
   if (namesUnknownPayee) return null
   return context.contextSharecropperId ?? getOnlyId(context.sharecroppers.map(({ id }) => id))
@@ -52,9 +57,14 @@ function resolveSharecropperId(clause: Token[], context: ParseContext): string |
 function resolveAdvanceKind(clause: Token[]): AdvanceKind {
   if (hasKind(clause, 'repayment')) return 'repayment'
   const words = clause.filter(({ kind }) => kind !== 'honorific')
-  const particle = words.find((_, index) => index > 0 && isSharecropper(words[index - 1]))
+  const personIndex = words.findIndex(isSharecropper)
+  if (personIndex < 0)
+    return hasKind(clause, 'received') && !hasKind(clause, 'advance') ? 'repayment' : 'advance'
+  const particle = words[personIndex + 1]
   const isPayer =
-    isKind(particle, 'from', 'gave') || (isKind(particle, 'agent') && hasKind(clause, 'gave'))
+    isKind(words[personIndex - 1], 'fromPreposition') ||
+    isKind(particle, 'from', 'gave') ||
+    (isKind(particle, 'agent') && hasKind(clause, 'gave'))
   return isPayer ? 'repayment' : 'advance'
 }
 
@@ -90,12 +100,16 @@ function resolveDraft(
 /** In "કપાસ 50,000 અને ઘઉં 30,000 માં વેચ્યા" one sale word or keyword serves both crops. */
 function shareElidedPurpose(clauses: Token[][]): Token[][] {
   let donor = clauses.find((clause) => clause.some(isPurpose)) ?? []
-  return clauses.map((clause) => {
+  return clauses.map((clause, index) => {
+    // ભાડું straight after a sale is the freight to the market.
+    if (hasKind(clause, 'hire') && index > 0 && isSale(clauses[index - 1]))
+      return [...clause, { kind: 'market' }]
+
     if (clause.some(isPurpose)) donor = clause
     const isElided =
       clause !== donor &&
       !hasKind(clause, 'unknown', 'received') &&
-      [clause, donor].every((tokens) => hasKind(tokens, 'crop', 'field'))
+      [clause, donor].every((tokens) => hasKind(tokens, 'crop', 'field', 'quantity'))
     // A verb of its own, such as "bought", rules out a shared sale word.
     const sharedTokens = hasKind(clause, 'verb', 'gave', 'expense')
       ? filterKind(donor, 'keyword', 'hire')

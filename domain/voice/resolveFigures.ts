@@ -6,14 +6,20 @@ import {
   type QuantityUnit,
 } from '../quantity'
 import { getConversionFactor } from './parseMeasures'
-import { filterKind, hasKind, type Token, type TokenOf, type Unit } from './tokens'
+import { isSale } from './resolveCategory'
+import {
+  filterKind,
+  hasKind,
+  isKind,
+  mayBeAmount,
+  type Token,
+  type TokenOf,
+  type Unit,
+} from './tokens'
 import type { EntryDraft } from './types'
 
 type Figures = Pick<EntryDraft, 'amountPaise' | 'quantity' | 'quantityUnit' | 'unitPricePaise'>
 type Quantity = TokenOf<'quantity'>
-
-/** A smaller bare number is a count or another word: दो is also "give", and એક is also "a". */
-const MIN_BARE_AMOUNT = 20
 
 const STORED_UNITS: Partial<Record<Unit, QuantityUnit>> = {
   tonne: 'quintal',
@@ -21,24 +27,37 @@ const STORED_UNITS: Partial<Record<Unit, QuantityUnit>> = {
   millilitre: 'litre',
 }
 
-export function isAmountCandidate(token: Token): token is TokenOf<'numeral'> {
-  if (token.kind !== 'numeral') return false
-  return token.hasCurrency || token.value === null || token.value >= MIN_BARE_AMOUNT
+/** A total that works out at less than this for each unit is more likely to be the rate. */
+const MIN_UNIT_PRICES_PAISE: Partial<Record<QuantityUnit, number>> = {
+  worker_day: 100_00,
+  maund: 100_00,
+  quintal: 300_00,
 }
 
-/** Recognizers write "પાંચ હજાર" as 5000, so round digits count as a spoken multiplier. */
-function isMarkedAsMoney({ value, hasCurrency, hasMultiplier }: TokenOf<'numeral'>): boolean {
-  return hasCurrency || hasMultiplier || (value !== null && value % 100 === 0)
+function isMarkedAsMoney({ hasCurrency, multiplierCount }: TokenOf<'numeral'>): boolean {
+  return hasCurrency || multiplierCount > 0
+}
+
+/** True for a number that may name a variety or a product, as in "496 ઘઉં". */
+function mayBeProductName(clause: Token[], index: number): boolean {
+  const token = clause[index]
+  if (token.kind !== 'numeral' || isMarkedAsMoney(token)) return false
+  // Recognizers write "પાંચ હજાર" as 5000, so round digits stand for a spoken multiplier.
+  if (token.value !== null && token.value % 100 === 0) return false
+  return (
+    !isKind(clause[index - 1], 'conjunction', 'pause') &&
+    !isKind(clause[index + 1], 'of', 'conjunction', 'pause', 'verb', 'gave', 'credit')
+  )
 }
 
 function listAmounts(clause: Token[]): TokenOf<'numeral'>[] {
-  if (clause.length === 1) return filterKind(clause, 'numeral')
-  const candidates = clause.filter(isAmountCandidate)
-  const marked = candidates.filter(isMarkedAsMoney)
-  // Roundness alone does not make one of two numbers the amount.
-  return marked.some(({ hasCurrency, hasMultiplier }) => hasCurrency || hasMultiplier)
-    ? marked
-    : candidates
+  const numerals = filterKind(clause, 'numeral')
+  if (clause.length === 1) return numerals
+  if (!numerals.some(isMarkedAsMoney)) return numerals.filter(mayBeAmount)
+  return filterKind(
+    clause.filter((token, index) => mayBeAmount(token) && !mayBeProductName(clause, index)),
+    'numeral',
+  )
 }
 
 function getStoredUnit(unit: Unit): QuantityUnit | null {
@@ -99,8 +118,11 @@ function resolveGrossFigures(clause: Token[], maundKg: number): Figures {
     unitPricePaise: null,
   }
 
-  if (rates.length > 0) {
+  const hasOnlyTotal = !hasKind(clause, 'quantity') && hasKind(clause, 'total', 'received')
+  if (rates.length > 0 && !hasOnlyTotal) {
     if (rates.length > 1 || !quantity?.value) return figures
+    // Produce is carried by the load but priced by weight.
+    if (quantity.unit === 'load' && hasKind(clause, 'sale')) return figures
     const rupeesPerUnit = convertRate(rates[0], quantity, quantity.unit, maundKg)
     if (rupeesPerUnit === null) return figures
     amountsPaise.push(
@@ -116,9 +138,30 @@ function resolveGrossFigures(clause: Token[], maundKg: number): Figures {
   return { ...figures, amountPaise: new Set(amountsPaise).size === 1 ? amountsPaise[0] : null }
 }
 
+/** True when the spoken total may be a rate: "20 મણ કપાસ 1500 માં વેચ્યો". */
+function mayBeRate(clause: Token[], { amountPaise, quantity, quantityUnit }: Figures): boolean {
+  if (amountPaise === null || quantity === null || quantityUnit === null) return false
+  if (quantity === 1 || hasKind(clause, 'rate', 'total')) return false
+  if (hasKind(clause, 'rateNoun', 'rateSuffix', 'per')) return true
+  // Picking and freight cost far less for each maund than the produce does.
+  const hasMinimum = quantityUnit === 'worker_day' || isSale(clause)
+  return hasMinimum && amountPaise / quantity < (MIN_UNIT_PRICES_PAISE[quantityUnit] ?? 0)
+}
+
+/** In "गेहूं काटा, मजदूरी 2000" it is the crop that was cut, not the payment. */
+function hasDeduction(clause: Token[]): boolean {
+  if (!hasKind(clause, 'deduction')) return false
+  return (
+    isSale(clause) ||
+    !hasKind(clause, 'keyword') ||
+    filterKind(clause, 'numeral', 'rate').length > 1
+  )
+}
+
 /** Resolves the amount, quantity and unit price of one clause. */
 export function resolveFigures(clause: Token[], maundKg: number): Figures {
   const figures = resolveGrossFigures(clause, maundKg)
   // A draft has no deduction, and a spoken total may be from before or after it.
-  return hasKind(clause, 'deduction') ? { ...figures, amountPaise: null } : figures
+  const isUnsure = hasDeduction(clause) || mayBeRate(clause, figures)
+  return isUnsure ? { ...figures, amountPaise: null } : figures
 }

@@ -46,6 +46,9 @@ const EQUIVALENT_ROMAN_SPELLINGS: Record<string, string> = {
 }
 const ROMAN_SPELLING = new RegExp(Object.keys(EQUIVALENT_ROMAN_SPELLINGS).join('|'), 'g')
 
+/** A final "ai" is two vowels, as in कटाई; elsewhere it is usually one, as in पैंतीस. */
+const FINAL_DIPHTHONG = /a(?:y?i|ee)$/
+
 const PHONETIC_RULES: Rule[] = [
   [/([a-z])\1+/g, '$1'],
   [/([ae])h$/, '$1'],
@@ -101,7 +104,9 @@ export function getSpellingKey(word: string): string {
 export function getPhoneticKey(word: string): string {
   const romanWord = detectScript(word) === null ? word : romanizeWord(word)
   return applyRules(
-    romanWord.replace(ROMAN_SPELLING, (spelling) => EQUIVALENT_ROMAN_SPELLINGS[spelling]),
+    romanWord
+      .replace(FINAL_DIPHTHONG, 'ay')
+      .replace(ROMAN_SPELLING, (spelling) => EQUIVALENT_ROMAN_SPELLINGS[spelling]),
     PHONETIC_RULES,
   )
 }

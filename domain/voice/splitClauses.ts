@@ -1,6 +1,5 @@
-import { resolveExpenseCategory } from './resolveCategory'
-import { isAmountCandidate } from './resolveFigures'
-import { filterKind, hasKind, isKind, type Token } from './tokens'
+import { isSale, resolveExpenseCategory } from './resolveCategory'
+import { filterKind, hasKind, isKind, mayBeAmount, type Token } from './tokens'
 
 /** True for a word that says what kind of entry a clause is. */
 export function isPurpose(token: Token): boolean {
@@ -14,7 +13,7 @@ function isSubject(token: Token): boolean {
 }
 
 function isPrice(token: Token): boolean {
-  return token.kind === 'rate' || isAmountCandidate(token)
+  return token.kind === 'rate' || mayBeAmount(token)
 }
 
 function describePurpose(tokens: Token[]): string | null {
@@ -42,8 +41,15 @@ function findBoundary(
     // The price came first, so the purpose after it belongs to it.
     index += tokens.slice(index, secondPrice).findIndex(isPurpose) + 1
   }
-  const isOpening = (token: Token): boolean =>
-    isKind(token, 'date', 'quantity') || (isSubject(token) && !isKind(token, 'sale', 'advance'))
+  const firstEntry = tokens.slice(start, index)
+  // In "2000 ખાતર કપાસમાં 500 દવા ઘઉંમાં" each entry ends with its crop.
+  const endsWithCrop =
+    !hasKind(firstEntry, 'crop') && hasKind(tokens.slice(secondPrice, secondPrice + 4), 'crop')
+  const isOpening = (token: Token): boolean => {
+    if (token.kind === 'crop') return !endsWithCrop
+    if (isKind(token, 'sale', 'advance')) return hasKind(firstEntry, 'keyword', 'hire')
+    return isKind(token, 'date', 'quantity') || isSubject(token)
+  }
   if (isKind(tokens[index], 'hire') && isKind(tokens[index - 1], 'keyword')) index += 1
   while (index < secondPrice && !isOpening(tokens[index])) index += 1
   return index
@@ -51,10 +57,9 @@ function findBoundary(
 
 /** "યુરિયા 540 ડીએપી 1350" is two entries, but in "યુરિયા 46 ખાતર 540 રૂપિયા" only 540 is money. */
 function areSeparateEntries(first: Token[], second: Token[]): boolean {
-  if (hasKind(second, 'deduction') && !hasKind(second, 'sale')) return false
   if (haveDifferentSubjects(first, second)) return true
   const [firstAmount, secondAmount] = [first, second].map((tokens) =>
-    tokens.find(isAmountCandidate),
+    filterKind(tokens, 'numeral').find(mayBeAmount),
   )
   const areAlike =
     firstAmount !== undefined && firstAmount.hasCurrency === secondAmount?.hasCurrency
@@ -114,7 +119,8 @@ function isStatement(tokens: Token[]): boolean {
 }
 
 function startsNewEntry(clause: Token[], segment: Token[]): boolean {
-  if (hasKind(segment, 'deduction') && !hasKind(segment, 'sale')) return false
+  if ([clause, segment].every((tokens) => hasKind(tokens, 'quantity') && tokens.some(isPrice)))
+    return true
   if (!segment.some(isSubject) && !hasKind(segment, 'unknown')) return false
   const [clauseHasPrice, segmentHasPrice] = [clause.some(isPrice), segment.some(isPrice)]
   if (!(segmentHasPrice || isStatement(segment)) || !(clauseHasPrice || isStatement(clause))) {
@@ -130,13 +136,29 @@ function startsNewEntry(clause: Token[], segment: Token[]): boolean {
 
 /** The sum in "ખાતર 2000, દવા 500, કુલ 2500" is no entry of its own. */
 function removeGrandTotal(tokens: Token[]): Token[] {
-  const amounts = tokens.filter(isAmountCandidate)
+  const amounts = filterKind(tokens, 'numeral').filter(mayBeAmount)
   const lastAmount = amounts.pop()
   if (lastAmount === undefined || amounts.length < 2) return tokens
   const sum = amounts.reduce((total, { value }) => total + (value ?? 0), 0)
   const isGrandTotal =
     isKind(tokens[tokens.indexOf(lastAmount) - 1], 'total') && lastAmount.value === sum
   return isGrandTotal ? tokens.filter((token) => token !== lastAmount) : tokens
+}
+
+/** Joins a deduction, and the costs listed with it, to the sale before it or else the one after. */
+function mergeDeductions(clauses: Token[][]): Token[][] {
+  const merged: Token[][] = []
+  let saleIndex: number | null = null
+  for (const clause of clauses) {
+    const isOwnSale = isSale(clause) && hasKind(clause, 'crop')
+    let start = merged.length
+    if (saleIndex !== null && hasKind(clause, 'deduction') && !isOwnSale) start = saleIndex
+    if (saleIndex === null && isSale(clause) && hasKind(merged[start - 1] ?? [], 'deduction'))
+      start -= 1
+    merged.push([...merged.splice(start).flat(), ...clause])
+    if (isSale(clause)) saleIndex = start
+  }
+  return merged
 }
 
 /** Splits the tokens into one clause for each entry. There is always at least one. */
@@ -157,5 +179,5 @@ export function splitClauses(tokens: Token[]): Token[][] {
     pending = []
   }
   clauses[clauses.length - 1].push(...pending)
-  return clauses
+  return mergeDeductions(clauses)
 }

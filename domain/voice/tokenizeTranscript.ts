@@ -6,7 +6,7 @@ import { type LookupContext, lookUpWords } from './lookUpWords'
 import { parseNumericDate } from './parseDates'
 import { detectScript, getPhoneticKey } from './spelling'
 import { splitWords } from './splitWords'
-import { isNumberPart, type Match, type Token } from './tokens'
+import { isKind, isNumberPart, type Match, type Token } from './tokens'
 import type { ParseContext } from './types'
 import { FUSING_NUMBER_WORDS } from './vocabulary/affixes'
 
@@ -28,10 +28,10 @@ function readDigits(word: string): Token {
   return { kind: 'number', value, form: 'digits', hasRupeeSign }
 }
 
-/** Hundreds share or double the "s" at the joint: પચીસો is પચીસ + સો, and છસ્સો is છ + સો. */
+/** The joint before a hundred may lose or gain a letter: પચીસો, છસ્સો, `tranaso`. */
 function listJointSpellings(part: string): string[] {
   const sibilant = { gu: 'સ', hi: 'स', en: 's' }[detectScript(part) ?? 'en']
-  return [part, part.replace(/(?:સ્|स्|s)$/, ''), part + sibilant]
+  return [part, part.replace(/(?:સ્|स्|[sa])$/, ''), part + sibilant]
 }
 
 function splitFusedNumber(word: string, context: LookupContext): Token[] | null {
@@ -56,7 +56,7 @@ function splitFusedNumber(word: string, context: LookupContext): Token[] | null 
 function findNumberTokens(part: string, context: LookupContext): Token[] | null {
   for (const spelling of listJointSpellings(part)) {
     const tokens = lookUpWords([spelling], context)
-    if (tokens && isNumberPart(tokens[0])) return tokens
+    if (spelling === part ? isNumberPart(tokens?.[0]) : isKind(tokens?.[0], 'number')) return tokens
   }
   return null
 }

@@ -17,6 +17,8 @@ export type Unit =
   | 'month'
   | 'year'
   | 'piece'
+  | 'load'
+  // A size, a strength or a time of day, which never multiplies a rate.
   | 'specification'
 
 /** A word class whose words carry no value. */
@@ -35,10 +37,14 @@ export type Marker =
   // ને means both "to" and "and".
   | 'toOrConjunction'
   | 'from'
+  // The English "to" and "from" precede their noun; the other particles follow theirs.
+  | 'toPreposition'
+  | 'fromPreposition'
   | 'agent'
   | 'or'
   | 'per'
-  | 'article'
+  // "A" and पर mean "per" only before a unit.
+  | 'perOrFiller'
   | 'rateNoun'
   | 'ratePrefix'
   | 'rateSuffix'
@@ -59,9 +65,12 @@ export type Marker =
   | 'market'
   | 'numberLabel'
   | 'dayOfMonth'
+  | 'lastMonth'
   | 'ago'
   | 'gave'
   | 'verb'
+  // Recognizers write these for a number word: साथ for साठ.
+  | 'numberSoundalike'
   | 'filler'
 
 export type Token =
@@ -87,7 +96,7 @@ export type Token =
   | { kind: 'month'; monthIndex: number }
   // Later stages produce the kinds below. A null value is a number that could not be read.
   | { kind: 'identifier' }
-  | { kind: 'numeral'; value: number | null; hasCurrency: boolean; hasMultiplier: boolean }
+  | { kind: 'numeral'; value: number | null; hasCurrency: boolean; multiplierCount: number }
   | { kind: 'quantity'; value: number | null; unit: Unit }
   | { kind: 'rate'; value: number | null; unit: Unit | null }
   | { kind: 'date'; date: LocalDate }
@@ -123,6 +132,14 @@ export type NumberPart = TokenOf<'number' | 'multiplier' | 'fraction'>
 
 export function isNumberPart(token: Token | undefined): token is NumberPart {
   return isKind(token, 'number', 'multiplier', 'fraction')
+}
+
+/** A smaller bare number is a count or another word: दो is also "give", and એક is also "a". */
+const MIN_BARE_AMOUNT = 20
+
+export function mayBeAmount(token: Token): boolean {
+  if (token.kind !== 'numeral') return false
+  return token.hasCurrency || token.value === null || token.value >= MIN_BARE_AMOUNT
 }
 
 /** Scans left to right, replacing each match and keeping the tokens between matches. */

@@ -38,4 +38,4 @@ export const ADJECTIVE_SUFFIXES: { pattern: RegExp; forms: string[] }[] = [
 
 /** Number words that are written joined to their neighbours: પંદરસો, સાડાત્રણ, दोहजार. */
 export const FUSING_NUMBER_WORDS =
-  /(^(?:સાડા|સાડી|સવા|પોણા|साढे|साडे|सवा|पौने|saa?dh?[ae]|sa[vw]a|pona|paune)|[સશ]ો|હજાર|લાખ|सौ|सो|sau|so|ha[jz]aa?r|हजार|लाख|laa?kh)/
+  /(^(?:સાડા|સાડી|સવા|પોણા|साढे|साडे|सवा|पौने|saa?dh?[ae]|sa[vw]a|pona|paune)|(?!^)(?:[સશ]ો|सौ|सो|sau|so)|હજાર|લાખ|ha[jz]aa?r|हजार|लाख|laa?kh)/

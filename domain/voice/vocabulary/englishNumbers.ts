@@ -4,7 +4,7 @@ import type { NumberVocabulary } from './types'
 // prettier-ignore
 export const ENGLISH_NUMBERS: NumberVocabulary = {
   numbers: {
-    0: 'zero ज़ीरो झीरो', 0.5: 'half half_a half_an', 1: 'one वन', 2: 'two टू', 3: 'three थ्री',
+    0: 'zero ज़ीरो झीरो', 0.5: 'half a_half half_a half_an', 1: 'one वन', 2: 'two टू', 3: 'three थ्री',
     4: 'four फोर', 5: 'five फाइव', 6: 'six सिक्स', 7: 'seven सेवन सेवेन', 8: 'eight एट', 9: 'nine नाइन',
     10: 'ten टेन', 11: 'eleven इलेवन', 12: 'twelve ट्वेल्व', 13: 'thirteen थर्टीन', 14: 'fourteen फोर्टीन',
     15: 'fifteen फिफ्टीन', 16: 'sixteen सिक्सटीन', 17: 'seventeen सेवनटीन सेवेनटीन', 18: 'eighteen एटीन',
