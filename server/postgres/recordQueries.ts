@@ -1,8 +1,11 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm'
+import { type SQL, sql } from 'drizzle-orm'
 
-import type { PageQuery, RecordPage, RecordVersion } from '../Store'
+import type { PageQuery, RecordPage, RecordVersion, StoredRecord } from '../Store'
 import type { Database } from './connections'
-import { records } from './schema'
+
+interface PageRow extends StoredRecord, Record<string, unknown> {
+  hasNext: boolean
+}
 
 /**
  * Writes the batch with one statement. Taking its sequence numbers locks the account's row until
@@ -13,8 +16,10 @@ export async function saveRecords(
   accountId: string,
   versions: RecordVersion[],
 ): Promise<boolean> {
-  const bindColumn = (key: keyof RecordVersion): unknown =>
-    sql.param(versions.map((version) => version[key]))
+  // A column travels as lines of text, because an array literal would escape every quote of every
+  // payload. No value has a line break: JSON text escapes it, and the other columns are validated.
+  const bindColumn = (key: keyof RecordVersion): SQL =>
+    sql`string_to_array(${versions.map((version) => version[key]).join('\n')}, chr(10))`
 
   const { rows } = await database.execute(sql`
     with account as (
@@ -28,10 +33,10 @@ export async function saveRecords(
         account.id, record_type, record_id, op, payload_json, updated_at_ms,
         previous_sequence + ordinality
       from account, unnest(
-        ${bindColumn('recordType')}::text[],
+        ${bindColumn('recordType')},
         ${bindColumn('recordId')}::uuid[],
-        ${bindColumn('op')}::text[],
-        ${bindColumn('payloadJson')}::text[],
+        ${bindColumn('op')},
+        ${bindColumn('payloadJson')},
         ${bindColumn('updatedAtMs')}::bigint[]
       ) with ordinality as batch (record_type, record_id, op, payload_json, updated_at_ms)
       on conflict (account_id, record_type, record_id) do update set
@@ -51,29 +56,33 @@ export async function listRecords(
   accountId: string,
   { afterSequence, maxRowCount, maxBytes }: PageQuery,
 ): Promise<RecordPage> {
-  const inSequenceOrder = sql`(order by sequence rows unbounded preceding)`
-  const candidates = database
-    .select({
-      recordType: records.recordType,
-      recordId: records.recordId,
-      op: records.op,
-      payloadJson: records.payloadJson,
-      updatedAtMs: records.updatedAtMs,
-      sequence: records.sequence,
-      // octet_length reads a stored size, so a payload past `maxBytes` is never loaded.
-      totalBytes: sql`sum(octet_length(payload_json)) over ${inSequenceOrder}`.as('total_bytes'),
-      hasNext: sql<boolean>`lead(sequence) over ${inSequenceOrder} is not null`.as('has_next'),
-    })
-    .from(records)
-    .where(and(eq(records.accountId, accountId), gt(records.sequence, afterSequence)))
-    .orderBy(records.sequence)
-    .limit(maxRowCount)
-    .as('candidates')
-
-  const rows = await database
-    .select()
-    .from(candidates)
-    .where(lte(candidates.totalBytes, maxBytes))
-    .orderBy(candidates.sequence)
+  // octet_length reads a stored size, so a payload past `maxBytes` is never loaded.
+  // The limit is a subquery so that the planner always walks the index. With a constant limit above
+  // its row estimate, it sorts all the remaining records of a large account for every page.
+  // The driver returns float8 as a number, and bigint as a string.
+  const { rows } = await database.execute<PageRow>(sql`
+    with candidates as (
+      select
+        *,
+        sum(octet_length(payload_json)) over in_order as total_bytes,
+        lead(sequence) over in_order is not null as has_next
+      from records
+      where account_id = ${accountId} and sequence > ${afterSequence}
+      window in_order as (order by sequence rows unbounded preceding)
+      order by sequence
+      limit (select ${maxRowCount}::integer)
+    )
+    select
+      record_type as "recordType",
+      record_id as "recordId",
+      op,
+      payload_json as "payloadJson",
+      updated_at_ms::float8 as "updatedAtMs",
+      sequence::float8,
+      has_next as "hasNext"
+    from candidates
+    where total_bytes <= ${maxBytes}
+    order by candidates.sequence
+  `)
   return { records: rows, hasMore: rows.at(-1)?.hasNext ?? false }
 }

@@ -20,6 +20,7 @@ describeContract('invalid requests', (backend) => {
     ['recordId', '00000000-0000-4000-8000-000000000001\n'],
     ['recordId', 7],
     ['recordType', ''],
+    ['recordType', 'entry\n'],
     ['recordType', 'en\u0000try'],
     ['recordType', 'a'.repeat(65)],
     ['op', 'merge'],
