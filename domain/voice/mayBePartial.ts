@@ -31,7 +31,11 @@ function hasDoubtfulNextWord(tokens: Token[], end: number): boolean {
   const last = tokens[end - 1]
   const next: Token | undefined = tokens[end]
   if (isKind(next, 'unknown') && isKind(tokens[end + 1], 'currency')) return true
-  if (last.kind === 'number' && last.value >= 100) return false
+  if (last.kind === 'number' && last.value > 100) return false
+  // "ચારસો … નું ખાતર" puts the unknown word inside the amount.
+  const isBeforeItem =
+    isKind(tokens[end + 1], 'of', 'ofOrCorrection') && isKind(tokens[end + 2], 'keyword', 'crop')
+  if (last.kind === 'multiplier' && isKind(next, 'unknown') && isBeforeItem) return true
   return isKind(next, 'numberSoundalike') || (isKind(next, 'unknown') && resemblesNumber(next.word))
 }
 

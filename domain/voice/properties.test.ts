@@ -110,17 +110,21 @@ it.each([
   expect(amounts).toEqual(counts.map((count) => count * 100_00))
 })
 
-it.each(['_ હજાર સાત સો', 'બે લાખ _ હજાર', 'પચાસ _ સાત સો', 'બે હજાર _ પચાસ', 'બે હજાર _ રૂપિયા'])(
-  'leaves the amount blank with any unknown word in "%s"',
-  (template) => {
-    fc.assert(
-      fc.property(fc.string({ unit: fc.constantFrom(...'ઘઙઞઢફ'), minLength: 3 }), (word) => {
-        expect(parseAmounts(`ખાતર ${template.replace('_', word)}`, 'gu')).toEqual([null])
-      }),
-      { numRuns: 100 },
-    )
-  },
-)
+it.each([
+  '_ હજાર સાત સો',
+  'બે લાખ _ હજાર',
+  'પચાસ _ સાત સો',
+  'બે હજાર _ પચાસ',
+  'બે હજાર _ રૂપિયા',
+  'બે હજાર _ નું યુરિયા',
+])('leaves the amount blank with any unknown word in "%s"', (template) => {
+  fc.assert(
+    fc.property(fc.string({ unit: fc.constantFrom(...'ઘઙઞઢફ'), minLength: 3 }), (word) => {
+      expect(parseAmounts(`ખાતર ${template.replace('_', word)}`, 'gu')).toEqual([null])
+    }),
+    { numRuns: 100 },
+  )
+})
 
 it('returns at least one draft for any text and any farm names', () => {
   fc.assert(
