@@ -1,4 +1,5 @@
 import type { Category } from '@/domain/categories'
+import type { AdvanceKind } from '@/domain/records'
 
 import type { IconName } from './icons'
 import { TONES, type Tone } from './theme'
@@ -20,3 +21,11 @@ export const CATEGORY_STYLES: Record<Category, TileStyle> = {
   produce_sale: { icon: 'hand-coins', tone: TONES.income },
   other: { icon: 'ellipsis', tone: TONES.slate },
 }
+
+export const ADVANCE_STYLES: Record<AdvanceKind, TileStyle> = {
+  advance: { icon: 'wallet', tone: TONES.attention },
+  repayment: { icon: 'hand-coins', tone: TONES.brand },
+  payout: { icon: 'banknote', tone: TONES.blue },
+}
+
+export const PAYMENT_STYLE: TileStyle = { icon: 'banknote', tone: TONES.blue }

@@ -84,6 +84,9 @@ export const entries = sqliteTable(
       table.amountPaise,
     ),
     index('entries_by_date').on(table.date),
+    index('entries_by_handler')
+      .on(table.handledBySharecropperId)
+      .where(isNotNull(table.handledBySharecropperId)),
     index('entries_by_counterparty')
       .on(table.counterpartyId)
       .where(isNotNull(table.counterpartyId)),
@@ -175,6 +178,9 @@ export const deviceSettings = sqliteTable('device_settings', {
   value: text({ mode: 'json' }),
 })
 
+/** A `busy` change is retried automatically; a `refused` one waits for the user. */
+export type QueueFailureReason = 'busy' | 'refused'
+
 export const syncQueue = sqliteTable(
   'sync_queue',
   {
@@ -185,7 +191,7 @@ export const syncQueue = sqliteTable(
     op: text({ enum: ['upsert', 'delete'] }).notNull(),
     queuedAt: text().notNull(),
     attemptCount: integer().notNull(),
-    failureReason: text(),
+    failureReason: text().$type<QueueFailureReason>(),
   },
   (table) => [uniqueIndex('sync_queue_by_record').on(table.recordType, table.recordId)],
 )

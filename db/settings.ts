@@ -1,3 +1,5 @@
+import { inArray } from 'drizzle-orm'
+
 import {
   DEFAULT_SETTINGS,
   type DeviceSettings,
@@ -12,7 +14,11 @@ import { deviceSettings, farmSettings } from './schema'
 
 export function getSettings(ledger: Ledger): Settings {
   const farmRows = ledger.database.select().from(farmSettings).all()
-  const deviceRows = ledger.database.select().from(deviceSettings).all()
+  const deviceRows = ledger.database
+    .select()
+    .from(deviceSettings)
+    .where(inArray(deviceSettings.key, Object.keys(DEFAULT_SETTINGS)))
+    .all()
   const farmEntries = Object.entries(FARM_SETTING_IDS).flatMap(([key, id]) =>
     farmRows.filter((row) => row.id === id).map((row) => [key, row.value]),
   )

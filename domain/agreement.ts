@@ -1,10 +1,10 @@
+import type { AreaSettings } from './areaUnits'
 import type { LocalDate } from './dates'
 import type { Language } from './language'
 import type { CategoryExpenseRules, ExpenseRule } from './records'
 import type { Season } from './seasons'
 
 export interface AgreementCrop extends Season {
-  cropSeasonId: string
   cropName: string
   fieldName: string
   surveyNumber: string | null
@@ -12,7 +12,7 @@ export interface AgreementCrop extends Season {
 }
 
 /** A copy of everything that the PDF states, so that later edits do not change an agreement. */
-export interface AgreementTerms {
+export interface AgreementTerms extends AreaSettings {
   language: Language
   ownerName: string
   sharecropperName: string

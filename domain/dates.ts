@@ -7,6 +7,9 @@ import { parseISO } from 'date-fns/parseISO'
 /** A calendar day in the phone's time zone, as `YYYY-MM-DD`. String order is date order. */
 export type LocalDate = string
 
+/** A calendar month, as `YYYY-MM`. */
+export type LocalMonth = string
+
 export function toLocalDate(instant: Date): LocalDate {
   return format(instant, 'yyyy-MM-dd')
 }
@@ -32,4 +35,10 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 /** An entry, an advance or a payment may be dated at most one day ahead. */
 export function getLatestEntryDate(today: LocalDate): LocalDate {
   return addDaysToDate(today, 1)
+}
+
+/** Orders dates, months or timestamps of one format from the earliest to the latest. */
+export function compareDates(first: string, second: string): number {
+  if (first === second) return 0
+  return first < second ? -1 : 1
 }

@@ -15,8 +15,18 @@ export interface DeviceSettings {
   speechLanguage: SpeechLanguage | null
   isOnboarded: boolean
   isAppLockEnabled: boolean
+  hasRequestedNotifications: boolean
+  /** Set while the photo picker is open, in case Android kills the app meanwhile. */
+  pendingPhotoSharecropperId: string | null
+  sessionStatus: 'signed_out' | 'signed_in' | 'expired'
   /** The account that this ledger belongs to. Signing out keeps it. */
   userId: string | null
+  email: string
+  pullCursor: string | null
+  /** True from the first sign-in to an account until its last page has been pulled. */
+  isRestorePending: boolean
+  /** The pulled changes that this version of the app could not read. */
+  unreadableChangeCount: number
   lastBackupAt: string | null
 }
 
@@ -32,7 +42,14 @@ export const DEFAULT_SETTINGS: Settings = {
   speechLanguage: null,
   isOnboarded: false,
   isAppLockEnabled: false,
+  hasRequestedNotifications: false,
+  pendingPhotoSharecropperId: null,
+  sessionStatus: 'signed_out',
   userId: null,
+  email: '',
+  pullCursor: null,
+  isRestorePending: false,
+  unreadableChangeCount: 0,
   lastBackupAt: null,
 }
 

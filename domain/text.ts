@@ -15,3 +15,7 @@ export function foldText(text: string): string {
     .replaceAll('\u0901', '\u0902')
     .replaceAll('\u0a81', '\u0a82')
 }
+
+export function escapeHtml(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
+}

@@ -1,6 +1,7 @@
 import { listCrops } from '@/db/cropSeasons'
 import { sumEntries } from '@/db/entries'
 import type { Ledger } from '@/db/ledger'
+import { listSharecroppers } from '@/db/sharecroppers'
 import { type FieldCrop, isCropActive, isSameCropName } from '@/domain/crops'
 import type { LocalDate } from '@/domain/dates'
 import { type CategoryTotal, type Profit, calculateProfit, sumByCategory } from '@/domain/profit'
@@ -11,6 +12,8 @@ import {
   isSamePeriod,
   listCropPeriods,
 } from '@/domain/seasons'
+import { calculateOwnerNetPaise } from '@/domain/settlement'
+import { filterLinkedSharecroppers } from '@/domain/shareTerms'
 
 export interface CropProfit {
   crop: FieldCrop
@@ -21,6 +24,8 @@ export interface ProfitSummary {
   profit: Profit
   cropProfits: CropProfit[]
   categoryTotals: CategoryTotal[]
+  /** The net less the share-croppers' entitlements; null when no crop is shared. */
+  ownerNetPaise: number | null
 }
 
 export interface HomeSummary extends ProfitSummary {
@@ -43,8 +48,11 @@ export function summarizeCrops(ledger: Ledger, crops: readonly FieldCrop[]): Pro
     ledger,
     crops.map((crop) => crop.id),
   )
+  const sharecroppers = filterLinkedSharecroppers(listSharecroppers(ledger), crops)
   return {
     profit: calculateProfit(entrySums),
+    ownerNetPaise:
+      sharecroppers.length === 0 ? null : calculateOwnerNetPaise(entrySums, sharecroppers),
     cropProfits: crops.map((crop) => ({
       crop,
       profit: calculateProfit(entrySums.filter((entrySum) => entrySum.cropSeasonId === crop.id)),

@@ -70,6 +70,7 @@ CREATE TABLE `entries` (
 --> statement-breakpoint
 CREATE INDEX `entries_by_crop` ON `entries` (`crop_season_id`,`deleted`,`category`,`type`,`handled_by_sharecropper_id`,`amount_paise`);--> statement-breakpoint
 CREATE INDEX `entries_by_date` ON `entries` (`date`);--> statement-breakpoint
+CREATE INDEX `entries_by_handler` ON `entries` (`handled_by_sharecropper_id`) WHERE "entries"."handled_by_sharecropper_id" is not null;--> statement-breakpoint
 CREATE INDEX `entries_by_counterparty` ON `entries` (`counterparty_id`) WHERE "entries"."counterparty_id" is not null;--> statement-breakpoint
 CREATE INDEX `entries_by_split_group` ON `entries` (`split_group_id`) WHERE "entries"."split_group_id" is not null;--> statement-breakpoint
 CREATE TABLE `farm_settings` (

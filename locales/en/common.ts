@@ -25,4 +25,5 @@ export const common = {
   discardMessage: 'What you entered here has not been saved.',
   discard: 'Discard',
   keepEditing: 'Stay here',
+  working: 'Please wait…',
 }

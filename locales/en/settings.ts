@@ -18,4 +18,6 @@ export const settings = {
   measuresGroup: 'Measures',
   areaUnit: 'Show area in',
   maundWeight: 'Weight of one man',
+  dataGroup: 'Your account book',
+  safetyGroup: 'Safety',
 }

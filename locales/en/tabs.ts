@@ -1,4 +1,6 @@
 export const tabs = {
   Home: 'Home',
   Fields: 'Fields',
+  Sharecroppers: 'Shares',
+  Reports: 'Reports',
 }

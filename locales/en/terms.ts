@@ -50,9 +50,16 @@ export const terms = {
   },
   advanceKind: {
     advance: 'Advance given',
-    repayment: 'Paid back to you',
+    repayment: 'Paid back',
     payout: 'Share paid out',
   },
   credit: 'On credit',
   cash: 'Cash',
+  payable: 'To pay',
+  receivable: 'To receive',
+  nothingOwed: 'Nothing is owed',
+  payableTo: 'To pay to {{name}}',
+  receivableFrom: 'To receive from {{name}}',
+  outstanding: 'Outstanding',
+  accounts: 'Accounts',
 }

@@ -9,4 +9,6 @@ export const validation = {
   too_large: 'It can be at most {{maximum}}.',
   tooLong: 'Too long. Use at most {{maxLength}} letters.',
   futureDate: 'The date cannot be later than tomorrow.',
+  nameRequired: 'Enter the name.',
+  dateRequired: 'Choose the date.',
 }

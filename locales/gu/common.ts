@@ -27,4 +27,5 @@ export const common: typeof english = {
   discardMessage: 'અહીં લખેલું હજી સાચવ્યું નથી.',
   discard: 'છોડી દો',
   keepEditing: 'અહીં રહો',
+  working: 'થોડી રાહ જુઓ…',
 }

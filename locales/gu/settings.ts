@@ -20,4 +20,6 @@ export const settings: typeof english = {
   measuresGroup: 'માપ-તોલ',
   areaUnit: 'જમીનનું માપ',
   maundWeight: 'એક મણનું વજન',
+  dataGroup: 'તમારો હિસાબ',
+  safetyGroup: 'સલામતી',
 }

@@ -57,4 +57,11 @@ export const terms: typeof english = {
   },
   credit: 'ઉધાર',
   cash: 'રોકડ',
+  payable: 'આપવાના',
+  receivable: 'લેવાના',
+  nothingOwed: 'કંઈ બાકી નથી',
+  payableTo: '{{name}}ને આપવાના',
+  receivableFrom: '{{name}} પાસેથી લેવાના',
+  outstanding: 'કુલ બાકી',
+  accounts: 'ખાતાં',
 }

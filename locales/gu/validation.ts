@@ -11,4 +11,6 @@ export const validation: typeof english = {
   too_large: 'વધુમાં વધુ {{maximum}} લખી શકાય.',
   tooLong: 'બહુ લાંબું છે. વધુમાં વધુ {{maxLength}} અક્ષર લખો.',
   futureDate: 'આવતીકાલ પછીની તારીખ ન ચાલે.',
+  nameRequired: 'નામ લખો.',
+  dateRequired: 'તારીખ પસંદ કરો.',
 }

@@ -27,4 +27,5 @@ export const common: typeof english = {
   discardMessage: 'यहां लिखा हुआ अभी सेव नहीं हुआ है।',
   discard: 'छोड़ दें',
   keepEditing: 'यहीं रहें',
+  working: 'थोड़ा रुकिए…',
 }

@@ -20,4 +20,6 @@ export const settings: typeof english = {
   measuresGroup: 'नाप-तौल',
   areaUnit: 'रकबे की इकाई',
   maundWeight: 'एक मन का वजन',
+  dataGroup: 'आपका हिसाब',
+  safetyGroup: 'सुरक्षा',
 }

@@ -57,4 +57,11 @@ export const terms: typeof english = {
   },
   credit: 'उधार',
   cash: 'नकद',
+  payable: 'देने हैं',
+  receivable: 'लेने हैं',
+  nothingOwed: 'कुछ बाकी नहीं',
+  payableTo: '{{name}} को देने हैं',
+  receivableFrom: '{{name}} से लेने हैं',
+  outstanding: 'कुल बकाया',
+  accounts: 'खाते',
 }

@@ -11,4 +11,6 @@ export const validation: typeof english = {
   too_large: 'ज्यादा से ज्यादा {{maximum}} लिख सकते हैं।',
   tooLong: 'बहुत लंबा है। ज्यादा से ज्यादा {{maxLength}} अक्षर लिखें।',
   futureDate: 'आने वाले कल के बाद की तारीख नहीं चलेगी।',
+  nameRequired: 'नाम लिखें।',
+  dateRequired: 'तारीख चुनें।',
 }

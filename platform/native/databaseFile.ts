@@ -31,7 +31,9 @@ function createConnection(database: SQLiteDatabase): SqliteConnection {
 }
 
 export const databaseFile: DatabaseFile = {
-  open: async () => createConnection(await openDatabaseAsync(DATABASE_NAME)),
+  // The background task opens and closes its own connection, which must not be the app's.
+  open: async () =>
+    createConnection(await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true })),
 
   async remove() {
     await deleteDatabaseAsync(DATABASE_NAME)

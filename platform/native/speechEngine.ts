@@ -5,6 +5,7 @@ import {
 import { Platform } from 'react-native'
 
 import type { NetworkStatus } from '../NetworkStatus'
+import { createSerialQueue } from '../serialQueue'
 import type { SpeechEngine, SpeechFailure, SpeechRequest, SpeechResult } from '../SpeechEngine'
 import { type SpeechAttempt, startSpeechAttempt } from './speechAttempt'
 import { SPEECH_LOCALES, downloadOfflineModel, getOfflineModelStatus } from './speechModels'
@@ -93,7 +94,7 @@ async function recognizeSpeech(
 }
 
 export function createSpeechEngine(networkStatus: NetworkStatus): SpeechEngine {
-  let previousResult: Promise<unknown> = Promise.resolve()
+  const enqueue = createSerialQueue()
 
   return {
     getOfflineModelStatus,
@@ -102,11 +103,9 @@ export function createSpeechEngine(networkStatus: NetworkStatus): SpeechEngine {
     startSession(request) {
       const session: SessionState = { isStopped: false, isCancelled: false, attempt: null }
       // Events carry no session id, so a session starts only after the previous one has ended.
-      const result = previousResult
-        .then(() => recognizeSpeech(request, session, networkStatus))
+      const result = enqueue(() => recognizeSpeech(request, session, networkStatus))
         .catch((): SpeechResult => ({ status: 'failed', failure: 'service_unavailable' }))
         .then((outcome): SpeechResult => (session.isCancelled ? { status: 'cancelled' } : outcome))
-      previousResult = result
 
       return {
         result,

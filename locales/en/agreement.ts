@@ -1,0 +1,41 @@
+export const agreement = {
+  short: 'Agreement',
+  title: 'Share-cropping agreement',
+  empty: 'Put the terms that you both agreed on paper.',
+  add: 'New agreement',
+  sendAgain: 'Send again',
+  ownerName: "Owner's name",
+  startDate: 'Start date',
+  endDate: 'End date',
+  extraTerm: 'Another term (optional)',
+  cropRequired: 'Choose at least one crop.',
+  beforeStart: 'This date cannot be before the start date.',
+  lawNotice: 'Land laws differ by state, so it is wise to take local advice before signing.',
+  updateTitle: 'Update the account too?',
+  updateMessage:
+    'These terms differ from the account of {{name}}. The settlement follows the account.',
+  update: 'Update account',
+  keepAccount: 'Leave it',
+  clause: {
+    parties:
+      'This agreement is between {{owner}} (the owner) and {{sharecropper}} (the share-cropper), at the village of {{village}}.',
+    crop: 'It covers the {{crop}} crop of {{season}} on the field {{field}}.',
+    share: "The share-cropper receives {{figure}} ({{words}}) of the crop's sales.",
+    percentWords: '{{words}} percent',
+    allCosts: 'all costs of the crop',
+    otherCosts: 'all remaining costs of the crop',
+    namedCosts: 'the cost of {{categories}}',
+    owner_pays: 'The owner bears {{costs}}.',
+    shared_by_share: 'Both sides bear {{costs}} in proportion to their shares.',
+    sharecropper_pays: 'The share-cropper bears {{costs}}.',
+    advances:
+      "Each advance is written down with its date, and is deducted from the share-cropper's share at settlement.",
+    period: 'The agreement starts on {{startDate}} and ends on {{endDate}}.',
+    settlement: 'The account will be settled on {{date}}.',
+  },
+  closing:
+    'This paper records the terms that both sides agreed. Both have read them, or have had them read out.',
+  location: 'Place',
+  witness: 'Witness {{number}}',
+  noneMade: 'No agreement was made for this account.',
+}

@@ -1,0 +1,18 @@
+export const history = {
+  title: 'All entries',
+  search: 'Search',
+  searchPlaceholder: 'Crop, name, note or amount',
+  all: 'All',
+  type: 'Type',
+  category: 'Category',
+  month: 'Month',
+  empty: 'The book has no entries yet.',
+  noMatch: 'No entry matches.',
+  clear: 'Show all entries',
+  deletedTitle: 'Recently deleted',
+  noneDeleted: 'A deleted entry or advance can be brought back from here.',
+  tapToRestore: 'Tap one to bring it back.',
+  restore: 'Bring back',
+  restored: 'Brought back: {{description}}',
+  accountSettled: 'This account is settled. Reopen it first.',
+}

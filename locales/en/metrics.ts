@@ -1,0 +1,15 @@
+export const metrics = {
+  heading: 'Figures for planning',
+  costPerArea: 'Cost per {{unit}}',
+  profitPerArea: 'Profit per {{unit}}',
+  yield: 'Yield per {{unit}}',
+  yieldCaption: 'From what has been sold',
+  averagePrice: 'Average price per {{unit}}',
+  averagePriceCaption: 'After deductions',
+  breakEvenPrice: 'Break-even price per {{unit}}',
+  breakEvenCaption: 'A lower price makes a loss',
+  lastYear: 'This crop last year',
+  needsArea: 'Add the sown area to see figures per {{unit}}.',
+  needsSale: 'Yield and prices appear after the first sale.',
+  needsQuantity: 'Add the weight to every sale to see yield and prices.',
+}

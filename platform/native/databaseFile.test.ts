@@ -1,0 +1,49 @@
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite'
+
+import { databaseFile } from './databaseFile'
+
+const mockDeletedUris = []
+
+jest.mock('expo-sqlite', () => ({
+  defaultDatabaseDirectory: '/data/SQLite',
+  openDatabaseAsync: jest.fn(),
+  deleteDatabaseAsync: jest.fn(),
+}))
+jest.mock('expo-file-system', () => ({
+  File: jest.fn((directory, name) => ({
+    exists: true,
+    delete: () => mockDeletedUris.push(`${directory}/${name}`),
+  })),
+}))
+
+async function openWithStatement(getAllSync) {
+  const statement = { executeForRawResultSync: () => ({ getAllSync }), finalizeSync: jest.fn() }
+  openDatabaseAsync.mockResolvedValue({ prepareSync: () => statement })
+  return { statement, connection: await databaseFile.open() }
+}
+
+it('finalizes a statement after reading its rows', async () => {
+  const { statement, connection } = await openWithStatement(() => [[1]])
+
+  expect(connection.queryArrays('SELECT 1', [])).toEqual([[1]])
+  expect(statement.finalizeSync).toHaveBeenCalled()
+})
+
+it('finalizes a statement that fails', async () => {
+  const { statement, connection } = await openWithStatement(() => {
+    throw new Error('disk is full')
+  })
+
+  expect(() => connection.queryArrays('SELECT 1', [])).toThrow('disk is full')
+  expect(statement.finalizeSync).toHaveBeenCalled()
+})
+
+it('removes the journal files with the database', async () => {
+  await databaseFile.remove()
+
+  expect(deleteDatabaseAsync).toHaveBeenCalledWith('khetvahi.db')
+  expect(mockDeletedUris).toEqual([
+    'file:///data/SQLite/khetvahi.db-wal',
+    'file:///data/SQLite/khetvahi.db-shm',
+  ])
+})
