@@ -21,7 +21,9 @@ export interface LocalWrite {
 export interface LedgerCommit {
   /** Empty when the transaction changed only data that stays on this phone. */
   recordTypes: Set<RecordType>
-  /** The records written on this phone, each of which is now in the sync queue. */
+  /** Whether the transaction added to the sync queue. */
+  hasQueuedChanges: boolean
+  /** What an undo must reverse. */
   localWrites: LocalWrite[]
 }
 
@@ -72,7 +74,7 @@ export function runTransaction<Result>(
 ): Result {
   if (ledger.pendingCommit !== null) return write(ledger.pendingCommit)
 
-  const commit: LedgerCommit = { recordTypes: new Set(), localWrites: [] }
+  const commit: LedgerCommit = { recordTypes: new Set(), hasQueuedChanges: false, localWrites: [] }
   let result: Result
   ledger.pendingCommit = commit
   try {

@@ -1,10 +1,11 @@
 // The single write path: a record and its sync queue row commit together.
-import { eq } from 'drizzle-orm'
+import { desc, eq } from 'drizzle-orm'
 
 import type { RecordType, RecordValues, RecordsByType, SyncedRecord } from '@/domain/records'
 
 import { type Ledger, runTransaction } from './ledger'
-import { RECORD_TABLES, type RecordTable, syncQueue } from './schema'
+import { RECORD_TABLES, type RecordTable } from './schema'
+import { enqueueRecords } from './syncQueue'
 
 /** Returns the stored record, even if it is marked deleted. */
 export function findRecord<Type extends RecordType>(
@@ -28,6 +29,30 @@ export function getRecord<Type extends RecordType>(
   return record
 }
 
+/** Lists every stored record of a type, including those marked deleted. */
+export function listRecords<Type extends RecordType>(
+  ledger: Ledger,
+  recordType: Type,
+): RecordsByType[Type][] {
+  const table: RecordTable = RECORD_TABLES[recordType]
+  return ledger.database.select().from(table).all() as RecordsByType[Type][]
+}
+
+export function listDeletedRecords<Type extends RecordType>(
+  ledger: Ledger,
+  recordType: Type,
+  limit: number,
+): RecordsByType[Type][] {
+  const table: RecordTable = RECORD_TABLES[recordType]
+  return ledger.database
+    .select()
+    .from(table)
+    .where(eq(table.deleted, true))
+    .orderBy(desc(table.updatedAt))
+    .limit(limit)
+    .all() as RecordsByType[Type][]
+}
+
 function writeRecord<Type extends RecordType>(
   ledger: Ledger,
   recordType: Type,
@@ -40,11 +65,6 @@ function writeRecord<Type extends RecordType>(
   const updatedAt = new Date(Math.max(now.getTime(), earliestTime)).toISOString()
   const record = { ...values, updatedAt } as RecordsByType[Type]
   const table: RecordTable = RECORD_TABLES[recordType]
-  const queueState = {
-    op: record.deleted ? 'delete' : 'upsert',
-    attemptCount: 0,
-    failureReason: null,
-  } as const
 
   runTransaction(ledger, (commit) => {
     ledger.database
@@ -52,11 +72,7 @@ function writeRecord<Type extends RecordType>(
       .values(record)
       .onConflictDoUpdate({ target: table.id, set: record })
       .run()
-    ledger.database
-      .insert(syncQueue)
-      .values({ recordType, recordId: record.id, queuedAt: now.toISOString(), ...queueState })
-      .onConflictDoUpdate({ target: [syncQueue.recordType, syncQueue.recordId], set: queueState })
-      .run()
+    enqueueRecords(ledger, recordType, [record])
     commit.recordTypes.add(recordType)
     commit.localWrites.push({ recordType, recordId: record.id, previous })
   })

@@ -1,11 +1,7 @@
-import { createContext, use } from 'react'
-
 import type { PlatformAdapters } from '@/platform/PlatformAdapters'
 
-export const AdaptersContext = createContext<PlatformAdapters | null>(null)
+import { useAppContext } from './useAppContext'
 
 export function useAdapters(): PlatformAdapters {
-  const adapters = use(AdaptersContext)
-  if (adapters === null) throw new Error('useAdapters was called outside AdaptersContext')
-  return adapters
+  return useAppContext().adapters
 }

@@ -1,15 +1,13 @@
-import { createContext, use, useMemo } from 'react'
+import { useMemo } from 'react'
 
 import type { Ledger } from '@/db/ledger'
 import { useDataVersionStore } from '@/store/useDataVersionStore'
 
-export const LedgerContext = createContext<Ledger | null>(null)
+import { useAppContext } from './useAppContext'
 
 /** For writes. A read during render must use `useLedgerQuery`, or it goes stale. */
 export function useLedger(): Ledger {
-  const ledger = use(LedgerContext)
-  if (ledger === null) throw new Error('useLedger was called outside LedgerContext')
-  return ledger
+  return useAppContext().ledger
 }
 
 /** Runs `query` now, and again after each commit or when its captured values change. */

@@ -1,3 +1,4 @@
+import { BackupOfferScreen } from './BackupOfferScreen'
 import { LanguageScreen } from './LanguageScreen'
 
-export const onboardingScreens = { Language: LanguageScreen }
+export const onboardingScreens = { Language: LanguageScreen, BackupOffer: BackupOfferScreen }
