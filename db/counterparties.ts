@@ -1,25 +1,59 @@
-import { eq } from 'drizzle-orm'
+import { and, eq, exists, isNotNull, or, sum } from 'drizzle-orm'
 
-import type { Counterparty } from '@/domain/records'
+import type { Counterparty, EntryType, PaymentDirection } from '@/domain/records'
 import { cleanName, foldText } from '@/domain/text'
 
 import type { Ledger } from './ledger'
-import { createRecord } from './records'
-import { counterparties } from './schema'
+import { createRecord, listRecords } from './records'
+import { counterparties, entries, payments } from './schema'
 
-export function listCounterparties(ledger: Ledger): Counterparty[] {
-  return ledger.database
+export interface CreditSum {
+  counterpartyId: string | null
+  kind: EntryType | PaymentDirection
+  amountPaise: number
+}
+
+/** Lists those with an entry or a payment, so a mistyped name disappears once it is corrected. */
+export function listCounterparties({ database }: Ledger): Counterparty[] {
+  const isInUse = [entries, payments].map((table) =>
+    exists(
+      database
+        .select({ id: table.id })
+        .from(table)
+        .where(and(eq(table.counterpartyId, counterparties.id), eq(table.deleted, false))),
+    ),
+  )
+  return database
     .select()
     .from(counterparties)
-    .where(eq(counterparties.deleted, false))
+    .where(or(...isInUse))
     .orderBy(counterparties.name)
     .all()
 }
 
 /** Names that differ only in letter case or spacing are the same counterparty. */
 export function findOrCreateCounterparty(ledger: Ledger, name: string): Counterparty {
-  const existing = listCounterparties(ledger).find(
-    (counterparty) => foldText(counterparty.name) === foldText(name),
-  )
+  const candidates = [...listCounterparties(ledger), ...listRecords(ledger, 'counterparty')]
+  const existing = candidates.find((counterparty) => foldText(counterparty.name) === foldText(name))
   return existing ?? createRecord(ledger, 'counterparty', { name: cleanName(name) })
+}
+
+/** Sums each counterparty's credit entries by type, and its payments by direction. */
+export function sumCredit({ database }: Ledger): CreditSum[] {
+  const sources = [
+    { table: entries, kind: entries.type },
+    { table: payments, kind: payments.direction },
+  ]
+  return sources.flatMap(({ table, kind }) =>
+    database
+      .select({
+        counterpartyId: table.counterpartyId,
+        kind,
+        amountPaise: sum(table.amountPaise).mapWith(Number),
+      })
+      .from(table)
+      .where(and(isNotNull(table.counterpartyId), eq(table.deleted, false)))
+      .groupBy(table.counterpartyId, kind)
+      .all(),
+  )
 }

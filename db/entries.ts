@@ -1,6 +1,5 @@
-import { and, count, desc, eq, inArray, sql, sum } from 'drizzle-orm'
+import { and, count, eq, inArray, sql, sum } from 'drizzle-orm'
 
-import type { Category } from '@/domain/categories'
 import type { EntrySum } from '@/domain/profit'
 import type { Entry } from '@/domain/records'
 
@@ -27,26 +26,6 @@ export function sumEntries(ledger: Ledger, cropSeasonIds: readonly string[]): Co
     .from(entries)
     .where(and(inArray(cropSeasonId, cropSeasonIds), eq(entries.deleted, false)))
     .groupBy(cropSeasonId, category, type, handledBySharecropperId)
-    .all()
-}
-
-/** Lists the entries of the crops in the given categories, latest first. */
-export function listCropEntries(
-  ledger: Ledger,
-  cropSeasonIds: readonly string[],
-  categories: readonly Category[],
-): Entry[] {
-  return ledger.database
-    .select()
-    .from(entries)
-    .where(
-      and(
-        inArray(entries.cropSeasonId, cropSeasonIds),
-        eq(entries.deleted, false),
-        inArray(entries.category, categories),
-      ),
-    )
-    .orderBy(desc(entries.date), desc(sql`rowid`))
     .all()
 }
 

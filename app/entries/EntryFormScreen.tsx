@@ -12,8 +12,7 @@ import {
 } from '@/components/entries/entryFormValues'
 import { saveEntryValues } from '@/components/entries/saveEntryValues'
 import { useEntryDescriber } from '@/components/entries/useEntryDescriber'
-import { Button } from '@/components/ui/Button'
-import { ButtonRow } from '@/components/ui/ButtonRow'
+import { SaveButtons } from '@/components/ui/SaveButtons'
 import { Screen } from '@/components/ui/Screen'
 import { listEntryParts } from '@/db/entries'
 import { deleteRecord, runUndoableTransaction } from '@/db/records'
@@ -29,9 +28,7 @@ type EntryFormParams = {
   /** The entry to edit. Without it, the form adds one. */
   entryId?: string
   cropSeasonId?: string
-  prefill?: Partial<
-    Pick<EntryValues, 'amount' | 'category' | 'note' | 'payment' | 'counterpartyName'>
-  >
+  prefill?: Partial<Pick<EntryValues, 'amount' | 'category' | 'note' | 'payment'>>
 }
 
 export function EntryFormScreen({ route }: StaticScreenProps<EntryFormParams>): ReactNode {
@@ -80,17 +77,10 @@ export function EntryFormScreen({ route }: StaticScreenProps<EntryFormParams>): 
       title={isEditing ? t('entry.editTitle') : t('entry.newTitle')}
       onBack={navigation.goBack}
       footer={
-        <ButtonRow>
-          {isEditing && (
-            <Button
-              variant="danger"
-              icon="trash"
-              label={t('common.delete')}
-              onPress={deleteEntry}
-            />
-          )}
-          <Button icon="check" label={t('common.save')} onPress={() => submitForm(saveEntry)} />
-        </ButtonRow>
+        <SaveButtons
+          onSave={() => submitForm(saveEntry)}
+          onDelete={isEditing ? deleteEntry : undefined}
+        />
       }
     >
       <EntryFields form={form} index={0} choices={choices} />

@@ -1,4 +1,11 @@
+import { AllEntriesScreen } from './AllEntriesScreen'
 import { EntryFormScreen } from './EntryFormScreen'
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen'
 import { VoiceEntryScreen } from './VoiceEntryScreen'
 
-export const entryScreens = { EntryForm: EntryFormScreen, VoiceEntry: VoiceEntryScreen }
+export const entryScreens = {
+  AllEntries: AllEntriesScreen,
+  EntryForm: EntryFormScreen,
+  RecentlyDeleted: RecentlyDeletedScreen,
+  VoiceEntry: VoiceEntryScreen,
+}

@@ -10,17 +10,14 @@ import type { EntryFieldProps } from './EntryFieldProps'
 
 export function AdvanceFields({ form, path, choices }: EntryFieldProps): ReactNode {
   const { t } = useTranslation()
-  const { formatCropName } = useFormatter()
+  const { formatCropNames } = useFormatter()
   const activeSharecroppers = choices.sharecroppers.filter(({ status }) => status === 'active')
   if (activeSharecroppers.length === 0) return <AlertRow message={t('entry.noSharecroppers')} />
 
   const sharecropperOptions = activeSharecroppers.map(({ id, name, cropSeasonIds }) => ({
     value: id,
     label: name,
-    caption: choices.crops
-      .filter((crop) => cropSeasonIds.includes(crop.id))
-      .map((crop) => formatCropName(crop.cropName))
-      .join(', '),
+    caption: formatCropNames(choices.crops.filter((crop) => cropSeasonIds.includes(crop.id))),
   }))
   return (
     <>
