@@ -6,7 +6,7 @@ import { cleanName, foldText } from './text'
 const CROPS_BY_KEY = new Map<string, CatalogCrop>(CROP_CATALOG.map((crop) => [crop.key, crop]))
 
 function listFoldedNames(crop: CatalogCrop): string[] {
-  return [...crop.en, ...crop.gu, ...crop.hi].map(foldText)
+  return listCropNames(crop.key).map(foldText)
 }
 
 export function isCatalogCrop(cropName: string): boolean {
@@ -16,6 +16,12 @@ export function isCatalogCrop(cropName: string): boolean {
 /** Translates a catalog key. The user's own crop name is returned as typed. */
 export function getCropDisplayName(cropName: string, language: Language): string {
   return CROPS_BY_KEY.get(cropName)?.[language][0] ?? cropName
+}
+
+/** Lists a crop's names and synonyms in all three languages. */
+export function listCropNames(cropName: string): string[] {
+  const crop = CROPS_BY_KEY.get(cropName)
+  return crop ? [...crop.en, ...crop.gu, ...crop.hi] : [cropName]
 }
 
 export function getUsualSeasons(cropName: string): readonly SeasonName[] {

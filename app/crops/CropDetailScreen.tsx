@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { CategoryEntryList } from '@/components/crops/CategoryEntryList'
+import { CropMetricsCard } from '@/components/crops/CropMetricsCard'
 import { ProfitCard } from '@/components/crops/ProfitCard'
 import { AlertRow } from '@/components/ui/AlertRow'
 import { attemptWrite } from '@/components/ui/attemptWrite'
@@ -82,8 +83,10 @@ export function CropDetailScreen({
 
   const footer = (
     <>
-      {summary.categoryTotals.length === 0 && (
+      {summary.categoryTotals.length === 0 ? (
         <EmptyState icon="notebook-pen" message={t('crops.noEntries')} />
+      ) : (
+        <CropMetricsCard summary={summary} />
       )}
       {scope === 'season' && crop.endDate === null && (
         <Button

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow'
 import { PageList } from '@/components/ui/PageList'
 import { SectionHeader } from '@/components/ui/SectionHeader'
 import { SPACING } from '@/constants/theme'
-import { listCropEntries } from '@/db/entries'
+import { listEntries } from '@/db/entrySearch'
 import type { Category } from '@/domain/categories'
 import { toggleItem } from '@/domain/lists'
 import { formatRupees } from '@/domain/money'
@@ -64,11 +64,10 @@ export function CategoryEntryList({
   const [expandedCategories, setExpandedCategories] = useState<Category[]>([])
   const crops = summary.cropProfits.map(({ crop }) => crop)
   const entries = useLedgerQuery((ledger) =>
-    listCropEntries(
-      ledger,
-      crops.map((crop) => crop.id),
-      expandedCategories,
-    ),
+    listEntries(ledger, {
+      cropSeasonIds: crops.map((crop) => crop.id),
+      categories: expandedCategories,
+    }),
   )
 
   const saleTotals = summary.categoryTotals.filter((total) => total.category === 'produce_sale')

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/ui/AppText'
+import { FigureRow } from '@/components/ui/FigureRow'
 import { HeroAmount, HeroCard, HeroFigures } from '@/components/ui/HeroCard'
 import { layout } from '@/components/ui/layout'
 import { joinLabels } from '@/components/ui/Touchable'
@@ -14,11 +15,14 @@ import { useToday } from '@/hooks/useToday'
 import type { ProfitSummary } from '@/services/cropProfits'
 
 interface ProfitCardProps {
-  summary: Pick<ProfitSummary, 'profit' | 'cropProfits'>
+  summary: Omit<ProfitSummary, 'categoryTotals'>
   pill?: ReactNode
 }
 
-export function ProfitCard({ summary: { profit, cropProfits }, pill }: ProfitCardProps): ReactNode {
+export function ProfitCard({
+  summary: { profit, cropProfits, ownerNetPaise },
+  pill,
+}: ProfitCardProps): ReactNode {
   const { t } = useTranslation()
   const today = useToday()
   const outcome = getOutcome(profit)
@@ -46,6 +50,15 @@ export function ProfitCard({ summary: { profit, cropProfits }, pill }: ProfitCar
           { label: t('terms.expenses'), value: formatRupees(profit.expensesPaise) },
         ]}
       />
+      {ownerNetPaise !== null && (
+        <FigureRow
+          label={t('sharecroppers.ownerKeeps')}
+          value={formatRupees(ownerNetPaise)}
+          labelColor={COLORS.onDark}
+          valueColor={ownerNetPaise > 0 && !isFinalLoss ? COLORS.lime : COLORS.onDark}
+          labelVariant="caption"
+        />
+      )}
     </HeroCard>
   )
 }
