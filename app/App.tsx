@@ -2,28 +2,27 @@ import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useEffect } from 'react'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 
 import { ErrorBoundary } from '@/components/errors/ErrorBoundary'
 import { FailurePage } from '@/components/errors/FailurePage'
+import { AppLockGate } from '@/components/lock/AppLockGate'
 import { OverlayHost } from '@/components/ui/OverlayHost'
 import { FONT_SOURCES } from '@/constants/typography'
 import { LANGUAGES } from '@/domain/language'
-import { AdaptersContext } from '@/hooks/useAdapters'
-import { LedgerContext } from '@/hooks/useLedger'
-import { useLedgerStartup } from '@/hooks/useLedgerStartup'
+import { AppContext } from '@/hooks/useAppContext'
+import { useAppStartup } from '@/hooks/useAppStartup'
 import { i18n } from '@/locales/i18n'
 import type { PlatformAdapters } from '@/platform/PlatformAdapters'
 
 import { RootNavigator } from './navigation/RootNavigator'
 
 export function App({ adapters }: { adapters: PlatformAdapters }): ReactNode {
-  const startup = useLedgerStartup(adapters)
+  const startup = useAppStartup(adapters)
   // If the fonts fail to load, the system's fonts still show every script.
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES)
-  const isReady = startup.status !== 'opening' && (areFontsLoaded || fontError !== null)
+  const isReady = startup.status !== 'starting' && (areFontsLoaded || fontError !== null)
 
   useEffect(() => {
     if (isReady) SplashScreen.hide()
@@ -31,31 +30,29 @@ export function App({ adapters }: { adapters: PlatformAdapters }): ReactNode {
 
   if (!isReady) return null
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <StatusBar style="dark" />
-          <ErrorBoundary>
-            {startup.status === 'open' ? (
-              <AdaptersContext value={adapters}>
-                <LedgerContext value={startup.ledger}>
-                  <OverlayHost>
-                    <RootNavigator />
-                  </OverlayHost>
-                </LedgerContext>
-              </AdaptersContext>
-            ) : (
-              // The chosen language is stored in the ledger, so all three are shown.
-              <FailurePage
-                messages={LANGUAGES.map((language) =>
-                  i18n.t('errors.ledgerFailed', { lng: language }),
-                )}
-                onRetry={startup.retry}
-              />
-            )}
-          </ErrorBoundary>
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <KeyboardProvider>
+        <StatusBar style="dark" />
+        <ErrorBoundary>
+          {startup.status === 'started' ? (
+            <AppContext value={{ ...startup.services, adapters }}>
+              <AppLockGate>
+                <OverlayHost>
+                  <RootNavigator />
+                </OverlayHost>
+              </AppLockGate>
+            </AppContext>
+          ) : (
+            // The chosen language is stored in the ledger, so all three are shown.
+            <FailurePage
+              messages={LANGUAGES.map((language) =>
+                i18n.t('errors.ledgerFailed', { lng: language }),
+              )}
+              onRetry={startup.retry}
+            />
+          )}
+        </ErrorBoundary>
+      </KeyboardProvider>
+    </SafeAreaProvider>
   )
 }

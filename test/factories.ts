@@ -59,3 +59,38 @@ export function buildAdvance({ rupees, ...overrides }) {
     ...overrides,
   })
 }
+
+export function buildAgreement(termOverrides = {}) {
+  const terms = {
+    language: 'en',
+    areaUnit: 'bigha',
+    bighaM2: 1618.7,
+    ownerName: 'Bharat',
+    sharecropperName: 'Ramesh',
+    village: 'Dadva',
+    crops: [
+      {
+        cropName: 'cotton',
+        seasonName: 'kharif',
+        year: 2026,
+        fieldName: 'North plot',
+        surveyNumber: '214/1',
+        areaM2: 12 * 1618.7,
+      },
+    ],
+    sharePercent: 25,
+    expenseRule: 'owner_pays',
+    categoryExpenseRules: { labour: 'sharecropper_pays' },
+    startDate: '2026-06-01',
+    endDate: '2027-03-15',
+    settlementDate: '2027-03-22',
+    extraTerm: '',
+    ...termOverrides,
+  }
+  return buildRecord({
+    sharecropperId: randomUUID(),
+    terms,
+    pdfLocalUri: null,
+    createdAt: '2026-06-01T04:30:00.000Z',
+  })
+}

@@ -6,12 +6,21 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js'
 import { addCrop } from '@/db/cropSeasons'
 import { addField, listFields } from '@/db/fields'
 import { openLedger } from '@/db/ledger'
-import { createRecord } from '@/db/records'
-import { RECORD_TABLES } from '@/db/schema'
+import { createRecord, listRecords, updateRecord } from '@/db/records'
 import { createFakeDevice } from '@/dev/fakes/fakeDevice'
 import { createSqlJsDatabaseFile } from '@/dev/fakes/sqlJsDatabaseFile'
+import { addSampleFarm } from '@/dev/sampleFarm/addSampleFarm'
+import { RECORD_TYPES } from '@/domain/recordChecks'
+import { addReminder } from '@/services/reminders/editing'
+import { settleAndCarryAccount } from '@/services/sharecroppers/settling'
 
-import { buildAdvance, buildExpense, buildSale, buildSharecropper } from './factories'
+import {
+  buildAdvance,
+  buildAgreement,
+  buildExpense,
+  buildSale,
+  buildSharecropper,
+} from './factories'
 
 export const loadSqlJs = () => initSqlJs()
 
@@ -74,9 +83,41 @@ export function insertAdvance(ledger, sharecropper, overrides) {
 
 /** Lists the stored records of one type that are not deleted. */
 export function listLiveRecords(ledger, recordType) {
-  return ledger.database
-    .select()
-    .from(RECORD_TABLES[recordType])
-    .all()
-    .filter((record) => !record.deleted)
+  return listRecords(ledger, recordType).filter((record) => !record.deleted)
+}
+
+export function insertReminder(ledger, overrides) {
+  return addReminder(ledger, {
+    kind: 'rent',
+    title: null,
+    amountPaise: null,
+    notifyDaysBefore: 3,
+    repeatIntervalMonths: null,
+    ...overrides,
+  })
+}
+
+/** Adds the sample farm, and a value for each type and nested structure that it lacks. */
+export function insertEveryRecordType(ledger) {
+  addSampleFarm(ledger, 'gu')
+  settleAndCarryAccount(ledger, listRecords(ledger, 'sharecropper')[0].id)
+  updateRecord(ledger, 'field', listFields(ledger)[0].id, {
+    boundary: [
+      [22.3, 70.8],
+      [22.3, 70.801],
+      [22.301, 70.8],
+    ],
+    areaM2: 5705.123456789,
+  })
+  insertSharecropper(ledger, [], { sharePercent: 100 / 3 })
+  insertReminder(ledger, { dueDate: '2027-02-01', title: 'ભાડું 🌾', repeatIntervalMonths: 12 })
+  createRecord(ledger, 'agreement', buildAgreement())
+}
+
+/** Returns every stored record, deleted ones included, by type and in id order. */
+export function dumpRecords(ledger) {
+  const sortById = (records) => records.sort((first, second) => (first.id < second.id ? -1 : 1))
+  return Object.fromEntries(
+    RECORD_TYPES.map((recordType) => [recordType, sortById(listRecords(ledger, recordType))]),
+  )
 }

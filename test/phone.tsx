@@ -85,3 +85,11 @@ export async function speakTranscript(phone, ...alternatives) {
 export async function setDeviceState(phone, state) {
   await act(async () => phone.device.setState(state))
 }
+
+/** Waits for the next file to reach the share sheet, and returns it. */
+export async function waitForSharedFile({ exchange }) {
+  await waitFor(() => expect(exchange.getState().sharedFiles).toHaveLength(1))
+  const [file] = exchange.getState().sharedFiles
+  exchange.setState({ sharedFiles: [] })
+  return file
+}

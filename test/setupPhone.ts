@@ -1,5 +1,3 @@
-import 'react-native-gesture-handler/jestSetup'
-
 import { configure } from '@testing-library/react-native'
 
 // Each library's own mock of its native side.

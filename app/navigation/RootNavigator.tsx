@@ -3,19 +3,25 @@ import {
   type StaticParamList,
   type Theme,
   createStaticNavigation,
+  useNavigationContainerRef,
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import type { ReactNode } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 
 import { COLORS } from '@/constants/theme'
+import { useAdapters } from '@/hooks/useAdapters'
+import { getNotifiedReminderId } from '@/services/reminders/notifications'
 import { useSettingsStore } from '@/store/useSettingsStore'
 
 import { TabNavigator } from './TabNavigator'
+import { creditScreens } from '../credit/screens'
 import { cropScreens } from '../crops/screens'
 import { entryScreens } from '../entries/screens'
 import { fieldScreens } from '../fields/screens'
 import { onboardingScreens } from '../onboarding/screens'
+import { reminderScreens } from '../reminders/screens'
 import { settingsScreens } from '../settings/screens'
+import { sharecropperScreens } from '../sharecroppers/screens'
 
 function useIsOnboarded(): boolean {
   return useSettingsStore((settings) => settings.isOnboarded)
@@ -33,10 +39,13 @@ const RootStack = createNativeStackNavigator({
       if: useIsOnboarded,
       screens: {
         Tabs: TabNavigator,
+        ...creditScreens,
         ...cropScreens,
         ...entryScreens,
         ...fieldScreens,
+        ...reminderScreens,
         ...settingsScreens,
+        ...sharecropperScreens,
       },
     },
   },
@@ -52,5 +61,19 @@ const NAVIGATION_THEME: Theme = {
 }
 
 export function RootNavigator(): ReactNode {
-  return <Navigation theme={NAVIGATION_THEME} />
+  const { notifier } = useAdapters()
+  const navigationRef = useNavigationContainerRef<RootStackParamList>()
+  const [isReady, setIsReady] = useState(false)
+
+  useEffect(() => {
+    if (!isReady) return
+    return notifier.subscribeToPress((notificationId) => {
+      const reminderId = getNotifiedReminderId(notificationId)
+      navigationRef.navigate('ReminderForm', { reminderId })
+    })
+  }, [isReady, navigationRef, notifier])
+
+  return (
+    <Navigation ref={navigationRef} theme={NAVIGATION_THEME} onReady={() => setIsReady(true)} />
+  )
 }

@@ -12,6 +12,8 @@ import { COLORS, RADII, SHADOWS, SPACING } from '@/constants/theme'
 const TABS = [
   { name: 'Home', icon: 'house' },
   { name: 'Fields', icon: 'land-plot' },
+  { name: 'Sharecroppers', icon: 'users' },
+  { name: 'Reports', icon: 'file-text' },
 ] as const
 
 const MICROPHONE_SIZE = 72

@@ -9,8 +9,9 @@ import { dismissToast } from '@/store/useToastStore'
 /**
  * Runs `write`, and then `leave`, which defaults to going back. If `write` throws, the failure is
  * shown and the form stays. After one success, further calls do nothing: a double tap writes once.
+ * Returns whether this call wrote.
  */
-type WriteAndLeave = <Result>(write: () => Result, leave?: (result: Result) => void) => void
+type WriteAndLeave = <Result>(write: () => Result, leave?: (result: Result) => void) => boolean
 
 /** Controls the two ways out of a form: saving it, and discarding it after a confirmation. */
 export function useFormExit(hasUnsavedChanges: boolean): WriteAndLeave {
@@ -35,11 +36,13 @@ export function useFormExit(hasUnsavedChanges: boolean): WriteAndLeave {
   })
 
   return (write, leave) => {
-    if (isWrittenRef.current) return
+    // A form that saves after a slow step may have been closed in the meantime.
+    if (isWrittenRef.current || !navigation.isFocused()) return false
     const outcome = attemptWrite(write)
-    if (!outcome.isWritten) return
+    if (!outcome.isWritten) return false
     isWrittenRef.current = true
     if (leave) leave(outcome.result)
     else navigation.goBack()
+    return true
   }
 }

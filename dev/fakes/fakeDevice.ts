@@ -10,6 +10,10 @@ export interface FakeDeviceState {
   isLocationEnabled: boolean
   isScreenKeptAwake: boolean
   hasSynthesizerVoices: boolean
+  isCameraAllowed: boolean
+  areNotificationsAllowed: boolean
+  hasScreenLock: boolean
+  isOwnerPresent: boolean
   isStorageFull: boolean
 }
 
@@ -25,6 +29,10 @@ export function createFakeDevice(): FakeDevice {
     isLocationEnabled: true,
     isScreenKeptAwake: false,
     hasSynthesizerVoices: true,
+    isCameraAllowed: true,
+    areNotificationsAllowed: true,
+    hasScreenLock: true,
+    isOwnerPresent: true,
     isStorageFull: false,
   }))
 }

@@ -6,7 +6,7 @@ import type { FakeDevice } from './fakeDevice'
 /** Keeps the database between page loads. Without it, the database lives in memory. */
 export interface DatabasePersistence {
   initialBytes: Uint8Array | undefined
-  saveBytes(bytes: Uint8Array): void
+  saveBytes(bytes: Uint8Array | undefined): void
 }
 
 /** Real SQLite, compiled to WebAssembly. Its data outlives a connection, as a file's does. */
@@ -15,7 +15,7 @@ export function createSqlJsDatabaseFile(
   device: FakeDevice,
   persistence?: DatabasePersistence,
 ): DatabaseFile {
-  let database: Database = new sqlJs.Database(persistence?.initialBytes)
+  let database: Database | null = new sqlJs.Database(persistence?.initialBytes)
 
   function runQuery<Row>(
     sql: string,
@@ -25,6 +25,7 @@ export function createSqlJsDatabaseFile(
     if (sql === 'commit' && device.getState().isStorageFull) {
       throw new Error('database or disk is full')
     }
+    database ??= new sqlJs.Database()
     const rows: Row[] = []
     const statement = database.prepare(sql, parameters)
     try {
@@ -43,9 +44,9 @@ export function createSqlJsDatabaseFile(
       close: () => {},
     }),
     async remove() {
-      database.close()
-      database = new sqlJs.Database()
-      persistence?.saveBytes(database.export())
+      database?.close()
+      database = null
+      persistence?.saveBytes(undefined)
     },
   }
 }

@@ -1,7 +1,9 @@
 import type { CSSProperties, ReactNode } from 'react'
 
+import { BackendControls } from './BackendControls'
 import { DataControls } from './DataControls'
 import { DeviceControls } from './DeviceControls'
+import { FileControls } from './FileControls'
 import type { PanelProps } from './PanelProps'
 import { SpeechControls } from './SpeechControls'
 import { WalkControls } from './WalkControls'
@@ -21,6 +23,8 @@ export function DevPanel(props: PanelProps): ReactNode {
     <aside aria-label="Dev panel" style={PANEL_STYLE}>
       <DataControls {...props} />
       <SpeechControls {...props} />
+      {props.adapters.backupServer && <BackendControls url={props.adapters.backupServer.url} />}
+      <FileControls {...props} />
       <WalkControls {...props} />
       <DeviceControls {...props} />
     </aside>

@@ -11,6 +11,10 @@ const SWITCHES: [key: keyof FakeDeviceState, label: string][] = [
   ['isLocationAllowed', 'Location allowed'],
   ['isLocationPrecise', 'Location precise'],
   ['isLocationEnabled', 'Location switched on'],
+  ['isCameraAllowed', 'Camera allowed'],
+  ['areNotificationsAllowed', 'Notifications allowed'],
+  ['hasScreenLock', 'Has a screen lock'],
+  ['isOwnerPresent', 'Fingerprint matches'],
   ['hasSynthesizerVoices', 'Has voices to read aloud'],
   ['isStorageFull', 'Storage full'],
 ]

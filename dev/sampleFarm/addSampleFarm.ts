@@ -10,6 +10,8 @@ import { calculateGrossPaise } from '@/domain/quantity'
 import type { PaymentDirection } from '@/domain/records'
 import { DEFAULT_SETTINGS } from '@/domain/settings'
 import { type EntryInput, saveEntry } from '@/services/entries'
+import { addReminder } from '@/services/reminders/editing'
+import { addSharecropper } from '@/services/sharecroppers/editing'
 
 import {
   type MonthDay,
@@ -152,19 +154,21 @@ export function addSampleFarm(ledger: Ledger, language: Language): void {
     saveFarmSetting(ledger, 'bighaM2', DEFAULT_SETTINGS.bighaM2)
 
     const cropIds = addCrops(ledger, language)
-    const sharecropper = createRecord(ledger, 'sharecropper', {
+    const sharecropper = addSharecropper(ledger, {
       name: SAMPLE_NAMES.sharecropper[language],
       sharePercent: 25,
       expenseRule: 'owner_pays',
       categoryExpenseRules: { labour: 'sharecropper_pays' },
       cropSeasonIds: Object.values(cropIds),
       settlementDate: toDate([3, 22]),
-      status: 'active',
-      settledAt: null,
-      settlementSnapshot: null,
-      openingBalancePaise: 0,
-      carriedToSharecropperId: null,
-      idPhotoLocalUri: null,
+    })
+    addReminder(ledger, {
+      kind: 'rent',
+      title: null,
+      dueDate: toDate([1, 11]),
+      amountPaise: 25_000_00,
+      notifyDaysBefore: 3,
+      repeatIntervalMonths: 12,
     })
 
     const today = toLocalDate(ledger.clock.getNow())

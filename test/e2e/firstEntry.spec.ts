@@ -5,6 +5,7 @@ import { openPreview } from './preview'
 async function speakFirstEntry(page) {
   const preview = await openPreview(page)
   await preview.tapControl('ગુજરાતી')
+  await preview.tapControl('બેકઅપ વગર આગળ વધો')
   await preview.tapControl('પહેલું ખેતર ઉમેરો')
   await preview.typeText('ખેતરનું નામ', 'ઉગમણું')
   await preview.tapControl('સાચવો')

@@ -2,6 +2,8 @@ import { join } from 'node:path'
 
 import { expect } from '@playwright/test'
 
+import { FAKE_BACKEND_PORT } from '@/dev/backend/devProtocol'
+
 const EXPORT_DIRECTORY = 'dev/dist'
 
 /** Opens the static export of the dev entry, served from disk, on 8 January 2027. */
@@ -12,6 +14,8 @@ export async function openPreview(page) {
       path: join(EXPORT_DIRECTORY, pathname === '/' ? 'index.html' : decodeURIComponent(pathname)),
     })
   })
+  // A fake backend left running by `npm run dev` must not receive a test's requests.
+  await page.route(`http://localhost:${FAKE_BACKEND_PORT}/**`, (route) => route.abort())
   await page.clock.setSystemTime('2027-01-08T10:00:00+05:30')
   await page.goto('http://localhost/')
 
