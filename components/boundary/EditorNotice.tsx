@@ -24,7 +24,7 @@ function AccessNotice({ access }: { access: Exclude<LocationAccess, 'precise'> }
   }
 
   return (
-    <View style={layout.row}>
+    <View style={[layout.row, styles.slot]}>
       <View style={layout.fill}>
         <AlertRow icon="map-pin" message={t(`boundary.access.${access}`)} />
       </View>

@@ -14,7 +14,7 @@ import { useFormatter } from '@/hooks/useFormatter'
 import { joinFacts } from '@/locales/formatter'
 
 /** The longest area, in characters, that fits beside the unit control at title size. */
-const MAX_TITLE_LENGTH = 11
+const MAX_TITLE_LENGTH = 10
 const NO_AREA_TEXT = '—'
 
 interface LiveAreaCardProps {
@@ -56,6 +56,13 @@ export function LiveAreaCard({ outline, validation }: LiveAreaCardProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  card: { paddingLeft: SPACING.md, paddingRight: SPACING.sm, paddingVertical: SPACING.xs },
-  unitControl: { minWidth: 128 },
+  // As high with the smaller figure as with the larger, so that the map does not shift.
+  card: {
+    minHeight: 76,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  // Wide enough for both unit names at the largest font scale.
+  unitControl: { minWidth: 142 },
 })
