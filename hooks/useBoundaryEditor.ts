@@ -39,7 +39,7 @@ export function useBoundaryEditor(field: Field): BoundaryEditor {
     canWalk,
     (point) => editDraft((currentDraft) => addWalkedPoint(currentDraft, point)),
   )
-  const { latestFix, initialPosition } = useLocationWatch(canWalk, handleFix)
+  const { latestFix, initialPosition } = useLocationWatch(access, handleFix)
   const [selectedMode, setSelectedMode] = useState<EditorMode>(
     draft.points.length === 0 || draft.source === 'walked' ? 'walk' : 'draw',
   )

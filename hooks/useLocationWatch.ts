@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react'
 
 import type { LocationFix } from '@/domain/boundary/walk'
 import type { Coordinate } from '@/domain/records'
+import type { LocationAccess } from '@/platform/LocationService'
 
 import { useAdapters } from './useAdapters'
 
@@ -16,9 +17,9 @@ interface LocationWatch {
   initialPosition: Coordinate | null
 }
 
-/** Calls `onFix` with every fix while `isEnabled`, and restarts a watch that fails. */
+/** Calls `onFix` with every fix while `access` is precise, and restarts a watch that fails. */
 export function useLocationWatch(
-  isEnabled: boolean,
+  access: LocationAccess | null,
   onFix: (fix: LocationFix) => void,
 ): LocationWatch {
   const { locationService } = useAdapters()
@@ -26,15 +27,16 @@ export function useLocationWatch(
   const [initialPosition, setInitialPosition] = useState<Coordinate | null>(null)
   const [attemptCount, setAttemptCount] = useState(0)
   const reportFix = useEffectEvent(onFix)
+  const isEnabled = access === 'precise'
 
   useEffect(() => {
-    if (!isEnabled) return
+    if (access !== 'precise' && access !== 'approximate') return
     locationService.getLastKnownPosition().then(
       (position) => setInitialPosition((knownPosition) => knownPosition ?? position),
       // The first fix supplies the position instead.
       () => {},
     )
-  }, [isEnabled, locationService])
+  }, [access, locationService])
 
   useEffect(() => {
     if (!isEnabled) return

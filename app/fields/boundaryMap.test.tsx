@@ -6,6 +6,7 @@ import {
   emitFixes,
   getPointCount,
   openBoundaryEditor,
+  openFieldDetail,
   tapCanvas,
 } from '@/test/boundaryEditor'
 import { setDeviceState, tapControls } from '@/test/phone'
@@ -36,6 +37,15 @@ it('moves to the first position, and not to later ones', async () => {
   const phone = await openBoundaryEditor({ BoundaryMap })
 
   await emitFixes(phone, [buildFix(), buildFix({ second: 60, northM: 80 })])
+
+  expect(queryMap().props.region).toMatchObject({ latitude: 22.3, longitude: 70.8 })
+})
+
+it('opens on the last known position when the permission is approximate', async () => {
+  const phone = await openFieldDetail({ BoundaryMap, deviceState: { isLocationPrecise: false } })
+  await emitFixes(phone, [buildFix({ accuracyM: 2000 })])
+
+  await tapControls('Mark the boundary')
 
   expect(queryMap().props.region).toMatchObject({ latitude: 22.3, longitude: 70.8 })
 })
