@@ -64,6 +64,7 @@ export function listWordEntries(language: Language): LexiconEntry[] {
   })
   return [
     ...listEntries(tables.keywords, (category) => ({ kind: 'keyword', category, isWeak: false })),
+    ...listEntries({ labour: tables.dailyWages }, (category) => ({ kind: 'keyword', category, isWeak: false, isDailyWage: true })),
     ...catalogEntries,
     ...listEntries(tables.crops, (cropName) => ({ kind: 'crop', cropName })),
     ...listEntries(tables.units, (unit) => ({ kind: 'unit', unit })),

@@ -1,5 +1,5 @@
 import { resemblesNumber } from './resemblesNumber'
-import { isKind, isNumberPart, type Token } from './tokens'
+import { isKind, isNumberPart, MIN_BARE_AMOUNT, type Token } from './tokens'
 
 /** True when the word at `index` stands between two numbers and may be a misheard part of both. */
 function interruptsNumeral(tokens: Token[], index: number): boolean {
@@ -9,7 +9,7 @@ function interruptsNumeral(tokens: Token[], index: number): boolean {
     previous.kind === 'fraction' || (previous.kind === 'number' && previous.form === 'word')
   return (
     tokens[index].kind === 'unknown' ||
-    (awaitsMultiplier && isKind(tokens[index], 'numberSoundalike', 'filler', 'of', 'to'))
+    (awaitsMultiplier && isKind(tokens[index], 'numberSoundalike', 'market', 'filler', 'of', 'to'))
   )
 }
 
@@ -52,6 +52,14 @@ function hasDoubtfulLastNumber(tokens: Token[], start: number, end: number): boo
   return last.value < 10 && !isKind(tokens[end], 'of', 'ofOrCorrection', 'in', 'rateSuffix')
 }
 
+/**
+ * Few entries are under ₹100, so the word after such a number is more likely a misheard multiplier:
+ * લાહ for લાખ, or બજાર (market) for હજાર.
+ */
+function mayLackMultiplier(value: number, next: Token | undefined): boolean {
+  return value >= MIN_BARE_AMOUNT && value < 100 && isKind(next, 'unknown', 'market')
+}
+
 /** True when the numeral from `start` up to `end` may not be the whole number that was spoken. */
 export function mayBePartial(tokens: Token[], start: number, end: number, value: number): boolean {
   return (
@@ -59,6 +67,7 @@ export function mayBePartial(tokens: Token[], start: number, end: number, value:
     interruptsNumeral(tokens, end) ||
     hasDoubtfulStart(tokens, start, end, value) ||
     hasDoubtfulNextWord(tokens, end) ||
+    mayLackMultiplier(value, tokens[end]) ||
     hasDoubtfulLastNumber(tokens, start, end)
   )
 }

@@ -84,6 +84,9 @@ function matchTrailingRate(tokens: Token[], index: number, quantityCount: number
   const [numeral, second, third] = tokens.slice(index, index + 3)
   if (!isKind(numeral, 'numeral')) return null
   if (isKind(second, 'per')) {
+    if (isKind(third, 'quantity') && third.value && numeral.value !== null) {
+      return createRate({ value: numeral.value / third.value }, third.unit, 3)
+    }
     // A rate per unknown unit converts to no quantity.
     if (!isKind(third, 'unit')) return createRate(numeral, 'specification', 2)
     return createRate(numeral, third.unit, 3 + countRateSuffix(tokens, index + 3))
@@ -147,13 +150,11 @@ function matchLeadingRate(tokens: Token[], index: number, quantityCount: number)
   const prefix = readRatePrefix(tokens, index, quantityCount)
   const numeral = prefix && tokens[index + prefix.length]
   if (prefix === null || numeral?.kind !== 'numeral') return null
-  const trailingRate = matchTrailingRate(tokens, index + prefix.length, quantityCount)
-  const trailingUnit = filterKind(trailingRate?.tokens ?? [], 'rate')[0]?.unit
-  return createRate(
-    numeral,
-    trailingUnit ?? prefix.unit,
-    prefix.length + (trailingRate?.length ?? 1),
-  )
+  // The rate may be marked on both sides: "at 1400 per 20 kg".
+  const trailingMatch = matchTrailingRate(tokens, index + prefix.length, quantityCount)
+  if (trailingMatch === null) return createRate(numeral, prefix.unit, prefix.length + 1)
+  const [rate] = filterKind(trailingMatch.tokens, 'rate')
+  return createRate(rate, rate.unit ?? prefix.unit, prefix.length + trailingMatch.length)
 }
 
 /** In "दस क्विंटल गेहूं 2400 क्विंटल के भाव" the second quantity is the rate. */

@@ -68,6 +68,10 @@ describe("opened from a share-cropper's account", () => {
     expect(summarizeTranscript('500 પાછા આપ્યા', 'gu', context)).toBe('500 repayment sharecropper-2')
   })
 
+  it('takes money received as a repayment', () => {
+    expect(summarizeTranscript('500 મળ્યા', 'gu', context)).toBe('500 repayment sharecropper-2')
+  })
+
   it('prefers a spoken name', () => {
     expect(summarizeTranscript('રમેશને 500', 'gu', context)).toBe('500 advance sharecropper-1')
   })
@@ -128,6 +132,28 @@ describe('the crop of an entry', () => {
     expect(
       summarizeTranscript('dragon fruit seed 500', 'en', { cropSeasons: [cotton, dragonFruit] }),
     ).toBe('500 seed dragon')
+  })
+})
+
+describe('a first entry that names no crop', () => {
+  const context = { contextCropSeasonId: 'cotton' }
+
+  it('has a blank crop when the sentence ends with another crop than the context crop', () => {
+    expect(summarizeTranscript('3000 ka beej aur 2000 ki khad gehun ke liye', 'hi', context)).toBe(
+      '3000 seed; 2000 fertiliser wheat',
+    )
+  })
+
+  it('has the context crop when the sentence ends with that crop', () => {
+    expect(summarizeTranscript('3000 ka beej aur 2000 ki khad kapas ke liye', 'hi', context)).toBe(
+      '3000 seed cotton; 2000 fertiliser cotton',
+    )
+  })
+
+  it('has the context crop when the next entry starts with its own crop', () => {
+    expect(summarizeTranscript('3000 ka beej aur gehun me 2000 ki khad', 'hi', context)).toBe(
+      '3000 seed cotton; 2000 fertiliser wheat',
+    )
   })
 })
 

@@ -1,8 +1,7 @@
 import type { ExpenseCategory } from '../categories'
-import { WEIGHT_UNITS } from './parseMeasures'
 import { filterKind, hasKind, type Token, type TokenOf } from './tokens'
 
-function mentionsLabour(clause: Token[]): boolean {
+export function mentionsLabour(clause: Token[]): boolean {
   return (
     filterKind(clause, 'keyword').some(
       ({ category, isWeak }) => category === 'labour' && !isWeak,
@@ -38,32 +37,9 @@ function chooseKeyword(clause: Token[], keywords: TokenOf<'keyword'>[]): Expense
 
 export function resolveExpenseCategory(clause: Token[]): ExpenseCategory | null {
   if (mentionsLabour(clause)) return 'labour'
+  if (hasKind(clause, 'insurance')) return 'other'
   if (hasKind(clause, 'hire')) return resolveHireCategory(clause)
   const keywords = filterKind(clause, 'keyword')
   const strongKeywords = keywords.filter(({ isWeak }) => !isWeak)
   return chooseKeyword(clause, strongKeywords.length > 0 ? strongKeywords : keywords)
-}
-
-/** "કપાસ વેચ્યો તેનું ભાડું" has a sale word, but its amount is a cost of the sale. */
-export function isSale(clause: Token[]): boolean {
-  if (hasKind(clause, 'deduction') && hasKind(clause, 'sale', 'received')) return true
-  if (hasKind(clause, 'sale')) {
-    const hasFee = filterKind(clause, 'keyword').some(({ category }) => category === 'other')
-    // "गेहूं बेचकर खाद ली".
-    const laterTokens = clause.slice(clause.findIndex(({ kind }) => kind === 'sale'))
-    const endsInPurchase = hasKind(laterTokens, 'keyword') && hasKind(laterTokens, 'verb')
-    return !hasFee && !endsInPurchase && !hasKind(clause, 'hire') && !mentionsLabour(clause)
-  }
-  // "કપાસના પચાસ હજાર આવ્યા", "1425 ના ભાવે કપાસ આપ્યો".
-  const isTraded =
-    hasKind(clause, 'received') ||
-    (hasKind(clause, 'gave') &&
-      hasKind(clause, 'rate') &&
-      filterKind(clause, 'quantity').some(({ unit }) => WEIGHT_UNITS.includes(unit)))
-  return (
-    isTraded &&
-    hasKind(clause, 'crop') &&
-    !hasKind(clause, 'keyword', 'hire', 'advance', 'expense') &&
-    !mentionsLabour(clause)
-  )
 }

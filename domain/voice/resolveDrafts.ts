@@ -1,8 +1,9 @@
 import type { AdvanceKind } from '../records'
-import { isSale, resolveExpenseCategory } from './resolveCategory'
+import { isSale } from './isSale'
+import { resolveExpenseCategory } from './resolveCategory'
 import { resolveFigures } from './resolveFigures'
 import { isPurpose } from './splitClauses'
-import { filterKind, hasKind, isKind, type Token } from './tokens'
+import { filterKind, hasKind, isKind, isPrice, type Token } from './tokens'
 import type { EntryDraft, ParseContext } from './types'
 import { HONORIFIC_SUFFIX } from './vocabulary/affixes'
 
@@ -33,7 +34,8 @@ function isSharecropper(token: Token): boolean {
 }
 
 function isAdvance(clause: Token[], context: ParseContext): boolean {
-  if (isSale(clause)) return false
+  // Money received with no source named may be a share-cropper's repayment.
+  if (isSale(clause) && hasKind(clause, 'sale', 'crop', 'subsidy', 'buyer')) return false
   if (hasKind(clause, 'advance')) return true
   if (hasKind(clause, 'keyword', 'hire') || resolveExpenseCategory(clause) !== null) return false
   return clause.some(isSharecropper) || Boolean(context.contextSharecropperId)
@@ -59,7 +61,9 @@ function resolveAdvanceKind(clause: Token[]): AdvanceKind {
   const words = clause.filter(({ kind }) => kind !== 'honorific')
   const personIndex = words.findIndex(isSharecropper)
   if (personIndex < 0)
-    return hasKind(clause, 'received') && !hasKind(clause, 'advance') ? 'repayment' : 'advance'
+    return hasKind(clause, 'received', 'arrived') && !hasKind(clause, 'advance')
+      ? 'repayment'
+      : 'advance'
   const particle = words[personIndex + 1]
   const isPayer =
     isKind(words[personIndex - 1], 'fromPreposition') ||
@@ -108,7 +112,8 @@ function shareElidedPurpose(clauses: Token[][]): Token[][] {
     if (clause.some(isPurpose)) donor = clause
     const isElided =
       clause !== donor &&
-      !hasKind(clause, 'unknown', 'received') &&
+      !hasKind(clause, 'unknown') &&
+      !isSale(clause) &&
       [clause, donor].every((tokens) => hasKind(tokens, 'crop', 'field', 'quantity'))
     // A verb of its own, such as "bought", rules out a shared sale word.
     const sharedTokens = hasKind(clause, 'verb', 'gave', 'expense')
@@ -135,9 +140,25 @@ export function createBlankDraft(date: EntryDraft['date']): EntryDraft {
   }
 }
 
+/**
+ * Returns the crop for the clauses before the first that names one. In "3000 का बीज और 2000 की खाद
+ * गेहूं के लिए" the closing crop may cover both entries, so a different default crop is not used.
+ */
+function getInitialCropSeasonIds(clauses: Token[][], context: ParseContext): string[] {
+  const defaultIds = getDefaultCropSeasonIds(context)
+  const namingClause = clauses.find((clause) => hasKind(clause, 'crop', 'field'))
+  if (namingClause === undefined || isSale(namingClause)) return defaultIds
+  const nameIndex = namingClause.findIndex((token) => isKind(token, 'crop', 'field'))
+  if (namingClause.slice(nameIndex).some((token) => isPrice(token) || isPurpose(token))) {
+    return defaultIds
+  }
+  const namedIds = findCropSeasonIds(namingClause, context) ?? []
+  return defaultIds.filter((id) => namedIds.includes(id))
+}
+
 /** Builds one draft for each clause. A clause with no crop or date has those of the one before. */
 export function resolveDrafts(clauses: Token[][], context: ParseContext): EntryDraft[] {
-  let cropSeasonIds = getDefaultCropSeasonIds(context)
+  let cropSeasonIds = getInitialCropSeasonIds(clauses, context)
   let date = context.today
   return shareElidedPurpose(clauses).map((clause) => {
     cropSeasonIds = findCropSeasonIds(clause, context) ?? [...cropSeasonIds]

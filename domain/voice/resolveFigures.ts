@@ -1,12 +1,9 @@
 import { roundPaise } from '../money'
-import {
-  calculateGrossPaise,
-  QUANTITY_DECIMALS,
-  QUANTITY_UNITS,
-  type QuantityUnit,
-} from '../quantity'
+import { calculateGrossPaise, type QuantityUnit } from '../quantity'
+import { inferRates } from './inferRates'
+import { isSale } from './isSale'
 import { getConversionFactor } from './parseMeasures'
-import { isSale } from './resolveCategory'
+import { chooseQuantity, convertQuantity, type Quantity } from './resolveQuantity'
 import {
   filterKind,
   hasKind,
@@ -19,20 +16,16 @@ import {
 import type { EntryDraft } from './types'
 
 type Figures = Pick<EntryDraft, 'amountPaise' | 'quantity' | 'quantityUnit' | 'unitPricePaise'>
-type Quantity = TokenOf<'quantity'>
-
-const STORED_UNITS: Partial<Record<Unit, QuantityUnit>> = {
-  tonne: 'quintal',
-  gram: 'kg',
-  millilitre: 'litre',
-}
 
 /** A total that works out at less than this for each unit is more likely to be the rate. */
 const MIN_UNIT_PRICES_PAISE: Partial<Record<QuantityUnit, number>> = {
-  worker_day: 100_00,
+  worker_day: 150_00,
   maund: 100_00,
   quintal: 300_00,
 }
+
+/** In rupees. A higher rate for produce is more likely to be for a maund or a quintal. */
+const MAX_SALE_RATE_PER_KG = 400
 
 function isMarkedAsMoney({ hasCurrency, multiplierCount }: TokenOf<'numeral'>): boolean {
   return hasCurrency || multiplierCount > 0
@@ -60,25 +53,6 @@ function listAmounts(clause: Token[]): TokenOf<'numeral'>[] {
   )
 }
 
-function getStoredUnit(unit: Unit): QuantityUnit | null {
-  return QUANTITY_UNITS.find((storedUnit) => storedUnit === unit) ?? STORED_UNITS[unit] ?? null
-}
-
-/** Returns the one quantity that the clause is about, or null when there are none or several. */
-function chooseQuantity(clause: Token[], rateUnit: Unit | null, maundKg: number): Quantity | null {
-  const quantities = filterKind(clause, 'quantity').filter(({ unit }) => unit !== 'specification')
-  const workers = quantities.find(({ unit }) => unit === 'worker_day')
-  const days = quantities.find(({ unit }) => unit === 'day')
-  if (workers && days && quantities.length === 2) {
-    return { ...workers, value: workers.value && days.value && workers.value * days.value }
-  }
-  if (quantities.length === 1) return quantities[0]
-  const candidates = quantities.filter(({ unit }) =>
-    rateUnit === null ? getStoredUnit(unit) : getConversionFactor(unit, rateUnit, maundKg),
-  )
-  return candidates.length === 1 ? candidates[0] : null
-}
-
 /** Returns null unless `rupees` is a positive whole number of paise. */
 function convertToPaise(rupees: number | null): number | null {
   if (rupees === null) return null
@@ -98,14 +72,10 @@ function convertRate(
   return factor === null || rate.value === null ? null : rate.value * factor
 }
 
-function convertQuantity(
-  quantity: Quantity | null,
-  maundKg: number,
-): Pick<Figures, 'quantity' | 'quantityUnit'> {
-  const quantityUnit = quantity && getStoredUnit(quantity.unit)
-  if (!quantity?.value || quantityUnit === null) return { quantity: null, quantityUnit: null }
-  const value = quantity.value * (getConversionFactor(quantity.unit, quantityUnit, maundKg) ?? 1)
-  return { quantity: Number(value.toFixed(QUANTITY_DECIMALS)), quantityUnit }
+/** Produce is counted in loads or kg but priced by the maund or quintal: "500 किलो 2400 के भाव". */
+function mayBePerOtherUnit(rate: TokenOf<'rate'>, { unit }: Quantity): boolean {
+  if (rate.unit !== null) return false
+  return unit === 'load' || (unit === 'kg' && (rate.value ?? 0) > MAX_SALE_RATE_PER_KG)
 }
 
 function resolveGrossFigures(clause: Token[], maundKg: number): Figures {
@@ -121,8 +91,7 @@ function resolveGrossFigures(clause: Token[], maundKg: number): Figures {
   const hasOnlyTotal = !hasKind(clause, 'quantity') && hasKind(clause, 'total', 'received')
   if (rates.length > 0 && !hasOnlyTotal) {
     if (rates.length > 1 || !quantity?.value) return figures
-    // Produce is carried by the load but priced by weight.
-    if (quantity.unit === 'load' && hasKind(clause, 'sale')) return figures
+    if (isSale(clause) && mayBePerOtherUnit(rates[0], quantity)) return figures
     const rupeesPerUnit = convertRate(rates[0], quantity, quantity.unit, maundKg)
     if (rupeesPerUnit === null) return figures
     amountsPaise.push(
@@ -159,9 +128,12 @@ function hasDeduction(clause: Token[]): boolean {
 }
 
 /** Resolves the amount, quantity and unit price of one clause. */
-export function resolveFigures(clause: Token[], maundKg: number): Figures {
+export function resolveFigures(spokenClause: Token[], maundKg: number): Figures {
+  const clause = inferRates(spokenClause, maundKg)
   const figures = resolveGrossFigures(clause, maundKg)
+  // A loan is neither income nor a cost, but its interest, which has a keyword, is a cost.
+  const isLoan = hasKind(clause, 'loan') && !hasKind(clause, 'keyword')
   // A draft has no deduction, and a spoken total may be from before or after it.
-  const isUnsure = hasDeduction(clause) || mayBeRate(clause, figures)
+  const isUnsure = isLoan || hasDeduction(clause) || mayBeRate(clause, figures)
   return isUnsure ? { ...figures, amountPaise: null } : figures
 }

@@ -81,6 +81,14 @@ function matchSpokenDecimal(tokens: Token[], index: number): Match | null {
   return { tokens: [{ kind: 'number', value, form: 'digits' }], length: end - index }
 }
 
+/** "One and a half lakh". After a multiplier the half has no sure value. */
+function matchAndHalf(tokens: Token[], index: number): Match | null {
+  if (!isKind(tokens[index + 1], 'andHalf')) return null
+  const whole = tokens[index]
+  const value = whole.kind === 'number' ? whole.value + 0.5 : NaN
+  return { tokens: [{ kind: 'number', value, form: 'digits' }], length: 2 }
+}
+
 /** Leaves as number words only those that belong to an amount, a quantity or a date. */
 export function resolveNumberWords(tokens: Token[]): Token[] {
   return rewriteTokens(tokens, (_, index) => {
@@ -90,6 +98,7 @@ export function resolveNumberWords(tokens: Token[]): Token[] {
       matchFertiliserGrade(tokens, index) ??
       matchLabelledNumber(tokens, index) ??
       matchSpokenDecimal(tokens, index) ??
+      matchAndHalf(tokens, index) ??
       expandHundreds(tokens, index)
     )
   })

@@ -1,23 +1,32 @@
-import { isSale, resolveExpenseCategory } from './resolveCategory'
-import { filterKind, hasKind, isKind, mayBeAmount, type Token } from './tokens'
+import { isSale } from './isSale'
+import { resolveExpenseCategory } from './resolveCategory'
+import { filterKind, hasKind, isKind, isPrice, mayBeAmount, type Token } from './tokens'
 
 /** True for a word that says what kind of entry a clause is. */
 export function isPurpose(token: Token): boolean {
   if (isKind(token, 'unit', 'quantity')) return token.unit === 'worker_day'
   if (token.kind === 'person') return token.sharecropperIds.length > 0
-  return isKind(token, 'keyword', 'hire', 'sale', 'advance', 'sharecropperRole')
+  return isKind(
+    token,
+    'keyword',
+    'hire',
+    'sale',
+    'subsidy',
+    'insurance',
+    'advance',
+    'sharecropperRole',
+  )
 }
 
 function isSubject(token: Token): boolean {
   return isPurpose(token) || isKind(token, 'crop', 'field')
 }
 
-function isPrice(token: Token): boolean {
-  return token.kind === 'rate' || mayBeAmount(token)
-}
-
 function describePurpose(tokens: Token[]): string | null {
-  return filterKind(tokens, 'sale', 'advance', 'hire')[0]?.kind ?? resolveExpenseCategory(tokens)
+  return (
+    filterKind(tokens, 'sale', 'subsidy', 'advance', 'hire')[0]?.kind ??
+    resolveExpenseCategory(tokens)
+  )
 }
 
 /** True when the two name different purposes, or each names its own crop, field or person. */

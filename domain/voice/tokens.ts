@@ -26,6 +26,7 @@ export type Marker =
   | 'currency'
   | 'paise'
   | 'decimalPoint'
+  | 'andHalf'
   | 'conjunction'
   | 'pause'
   | 'correction'
@@ -54,6 +55,15 @@ export type Marker =
   | 'expense'
   | 'sale'
   | 'received'
+  // "Came" is said of money, goods, workers and costs alike.
+  | 'arrived'
+  | 'payment'
+  | 'subsidy'
+  // A claim when it is received, and a premium otherwise.
+  | 'insurance'
+  | 'loan'
+  // A trader as the subject of the verb: વેપારીએ, "व्यापारी ने".
+  | 'buyer'
   | 'deduction'
   | 'advance'
   | 'repayment'
@@ -87,7 +97,7 @@ export type Token =
   | { kind: 'multiplier'; value: number; isHomograph?: boolean }
   | { kind: 'fraction'; offset: number }
   | { kind: 'unit'; unit: Unit }
-  | { kind: 'keyword'; category: ExpenseCategory; isWeak: boolean }
+  | { kind: 'keyword'; category: ExpenseCategory; isWeak: boolean; isDailyWage?: boolean }
   | { kind: 'crop'; cropName: string }
   | { kind: 'field'; cropSeasonIds: string[] }
   | { kind: 'person'; sharecropperIds: string[]; counterpartyIds: string[] }
@@ -135,11 +145,15 @@ export function isNumberPart(token: Token | undefined): token is NumberPart {
 }
 
 /** A smaller bare number is a count or another word: दो is also "give", and એક is also "a". */
-const MIN_BARE_AMOUNT = 20
+export const MIN_BARE_AMOUNT = 20
 
 export function mayBeAmount(token: Token): boolean {
   if (token.kind !== 'numeral') return false
   return token.hasCurrency || token.value === null || token.value >= MIN_BARE_AMOUNT
+}
+
+export function isPrice(token: Token): boolean {
+  return token.kind === 'rate' || mayBeAmount(token)
 }
 
 /** Scans left to right, replacing each match and keeping the tokens between matches. */

@@ -6,6 +6,7 @@ export const ENGLISH_WORDS: WordVocabulary = {
   markers: {
     currency: '₹ rupees rupee rs inr रुपीस रुपीज',
     decimalPoint: 'point पॉइंट प्वाइंट',
+    andHalf: 'and_a_half and_half',
     conjunction: 'and & + plus then also',
     pause: ', . ; । ! ?',
     correction: 'no no_no sorry actually i_mean सॉरी',
@@ -18,6 +19,10 @@ export const ENGLISH_WORDS: WordVocabulary = {
     or: 'or',
     sale: 'sold sale sales income सेल sell',
     received: 'received got earned',
+    payment: 'payment money cheque पेमेंट चेक',
+    subsidy: 'subsidy compensation claim सब्सिडी सबसीडी क्लेम',
+    insurance: 'insurance',
+    loan: 'loan kcc लोन केसीसी',
     deduction: 'deduction deducted deducting less minus cut deduct discount',
     advance: 'advance advanced lent एडवांस अडवांस',
     repayment: 'back returned repaid repayment',
@@ -33,12 +38,12 @@ export const ENGLISH_WORDS: WordVocabulary = {
     gave: 'gave given paid',
     verb: 'bought purchased spent',
     perOrFiller: 'a an',
-    expense: 'expense cost',
+    expense: 'expense cost bill बिल premium प्रीमियम',
     toPreposition: 'to',
     fromPreposition: 'from',
     filler: `the for on in by with i we my our is was were it this that not last price
-      charge charges bill amount cash credit_card only about around add to_sell buy new crop shop
-      morning evening please as him s बिल पेमेंट कैश चार्ज एग्रो done some no_credit not_on_credit`,
+      charge charges amount cash credit_card only about around add to_sell buy new crop shop
+      morning evening please as him s कैश चार्ज एग्रो done some no_credit not_on_credit`,
   },
   units: {
     kg: 'kg kilogram केजी', maund: 'maund', quintal: 'quintal qtl q', tonne: 'ton tonne', gram: 'gram gm g',
@@ -62,7 +67,7 @@ export const ENGLISH_WORDS: WordVocabulary = {
       सीड_ड्रिल seed_drill bullock थ्रेसिंग`,
     rent: 'lease लीज',
     transport: 'transport transportation freight cartage tempo truck lorry pickup rickshaw ट्रांसपोर्ट टेम्पो टेंपू ट्रक पिकअप रिक्शा रिक्षा ऑटो',
-    other: 'other misc miscellaneous insurance interest tea commission tarpaulin कमीशन',
+    other: 'other misc miscellaneous interest tea commission tarpaulin कमीशन',
   },
   weakKeywords: {
     pesticide: 'spray spraying sprayed स्प्रे',
@@ -71,6 +76,7 @@ export const ENGLISH_WORDS: WordVocabulary = {
     machinery: 'repair sowing रिपेयर रिपेर रिपेरिंग रिपेयरिंग सर्विस',
     transport: 'trolley ट्रॉली ट्राली trailer ट्रेलर',
   },
+  dailyWages: 'daily_wage',
   crops: {
     soybean: 'soyabean', chilli: 'chili chillies', brinjal: 'eggplant', sugarcane: 'sugar_cane cane',
     pearl_millet: 'millet', potato: 'potatoes', tomato: 'tomatoes', mango: 'mangoes', cotton: 'कॉटन',

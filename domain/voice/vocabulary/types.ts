@@ -27,6 +27,8 @@ export interface WordVocabulary {
   keywords: Record<ExpenseCategory, WordList>
   /** These decide the category only in a clause that has no other keyword. */
   weakKeywords: Partial<Record<ExpenseCategory, WordList>>
+  /** Labour keywords that mean one worker's pay for one day. */
+  dailyWages: WordList
   /** Spoken names beyond those in the crop catalog. */
   crops: Partial<Record<CropKey, WordList>>
   /** Keyed by the number of days before today. */
