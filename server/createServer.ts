@@ -35,9 +35,9 @@ export interface ServerOptions {
  * Unlike Fastify's parser, this accepts an empty body and keeps keys such as `__proto__`.
  * `JSON.parse` makes those own properties, and no payload is ever merged into another object.
  */
-async function parseJsonBody(_request: FastifyRequest, body: string): Promise<unknown> {
+async function parseJsonBody(_request: FastifyRequest, body: Buffer): Promise<unknown> {
   try {
-    return body === '' ? undefined : JSON.parse(body)
+    return body.length === 0 ? undefined : JSON.parse(body.toString())
   } catch {
     throw new ApiError(400, 'invalid_json', 'body must be valid JSON')
   }
@@ -67,7 +67,7 @@ export async function createServer({
   })
 
   server.removeAllContentTypeParsers()
-  server.addContentTypeParser('application/json', { parseAs: 'string' }, parseJsonBody)
+  server.addContentTypeParser('application/json', { parseAs: 'buffer' }, parseJsonBody)
   server.setErrorHandler(sendError)
   server.setNotFoundHandler(async () => {
     throw new ApiError(404, 'not_found', 'No route has this method and path')
