@@ -1,5 +1,4 @@
 import { isSale } from './isSale'
-import { WEIGHT_UNITS } from './parseMeasures'
 import { chooseQuantity } from './resolveQuantity'
 import {
   filterKind,
@@ -10,6 +9,7 @@ import {
   rewriteTokens,
   type Token,
 } from './tokens'
+import { WEIGHT_UNITS } from './units'
 
 /** Gujarat's market yards quote the price of this weight. */
 const YARD_QUOTE_KG = 20

@@ -71,6 +71,7 @@ export function listWordEntries(language: Language): LexiconEntry[] {
     ...listEntries(tables.relativeDays, (key) => ({ kind: 'relativeDay', daysAgo: Number(key) })),
     ...listEntries(tables.weakKeywords, (category) => ({ kind: 'keyword', category, isWeak: true })),
     ...listEntries(tables.markers, (kind) => ({ kind })),
+    ...listEntries(tables.ordinals, (key) => ({ kind: 'ordinal', day: Number(key) })),
     ...listEntries(tables.weekdays, (key) => ({ kind: 'weekday', weekdayIndex: Number(key) })),
     ...listEntries(tables.months, (key) => ({ kind: 'month', monthIndex: Number(key) })),
   ]

@@ -1,7 +1,7 @@
 import type { Language } from '../language'
 import { getLexicon, type Lexicon } from './lexicon'
 import { detectScript, getPhoneticKey, getSpellingKey } from './spelling'
-import { isKind, isNumberPart, type Marker, type Token } from './tokens'
+import { isKind, isNumberPart, type Marker, type Token, type TokenKind } from './tokens'
 import { CASE_SUFFIXES, INFLECTIONS } from './vocabulary/affixes'
 
 export interface LookupContext {
@@ -26,6 +26,13 @@ const KEY_FUNCTIONS = {
 /** Shorter phonetic keys are shared by too many unrelated words. */
 const MIN_DISTINCTIVE_KEY_LENGTH = 4
 
+/** These take no case ending and do not inflect. */
+// prettier-ignore
+const PARTICLE_KINDS: TokenKind[] = [
+  'of', 'ofOrCorrection', 'in', 'to', 'toOrConjunction', 'from', 'agent', 'or', 'conjunction',
+  'correction', 'per', 'ratePrefix',
+]
+
 /** Lists the dictionary forms that `word` may have, the least altered first. */
 function listStems(word: string): Stem[] {
   const stems: Stem[] = [{ text: word, caseMarker: null, isInflected: false }]
@@ -48,21 +55,7 @@ function listStems(word: string): Stem[] {
 function canTakeForm(token: Token, { caseMarker, isInflected }: Stem): boolean {
   if (caseMarker === 'dayOfMonth') return token.kind === 'number' && !isInflected
   if (isNumberPart(token)) return !isInflected && caseMarker !== 'agent'
-  const isParticle = isKind(
-    token,
-    'of',
-    'ofOrCorrection',
-    'in',
-    'to',
-    'toOrConjunction',
-    'from',
-    'agent',
-    'or',
-    'conjunction',
-    'correction',
-    'per',
-    'ratePrefix',
-  )
+  const isParticle = PARTICLE_KINDS.includes(token.kind)
   return !isParticle || (caseMarker === null && !isInflected)
 }
 

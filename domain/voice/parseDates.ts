@@ -68,7 +68,8 @@ function matchPeriodAgo(tokens: Token[], index: number, today: LocalDate): Match
 
 /** "पांच तारीख", "25 ડિસેમ્બર", "5th of January 2027". */
 function matchDayFirst(tokens: Token[], index: number, today: LocalDate): Match | null {
-  const day = readCount(tokens[index], MAX_DAY_OF_MONTH)
+  const token = tokens[index]
+  const day = token.kind === 'ordinal' ? token.day : readCount(token, MAX_DAY_OF_MONTH)
   if (day === null) return null
   let end = index + 1
   while (isKind(tokens[end], 'dayOfMonth')) end += 1
@@ -108,6 +109,7 @@ export function parseDates(tokens: Token[], today: LocalDate): Token[] {
       const daysAgo = (parseLocalDate(today).getDay() - token.weekdayIndex + 7) % 7
       return createMatch(addDaysToDate(today, -daysAgo), 1)
     }
+    if (token.kind === 'ordinal') return matchDayFirst(tokens, index, today)
     if (token.kind === 'unit') return matchPeriodAgo(tokens, index, today)
     if (token.kind !== 'numeral') return matchDayLast(tokens, index, today)
     return matchPeriodAgo(tokens, index, today) ?? matchDayFirst(tokens, index, today)

@@ -122,5 +122,8 @@ function matchCurrency(tokens: Token[], index: number): Match | null {
 
 /** Replaces each run of number words, with its currency word and paise, by one `numeral`. */
 export function parseNumbers(tokens: Token[]): Token[] {
-  return [matchNumeral, matchRange, matchCurrency].reduce(rewriteTokens, resolveNumberWords(tokens))
+  let output = resolveNumberWords(tokens)
+  output = rewriteTokens(output, matchNumeral)
+  output = rewriteTokens(output, matchRange)
+  return rewriteTokens(output, matchCurrency)
 }

@@ -1,7 +1,8 @@
 import { applyCorrections } from './applyCorrections'
 import { parseDates } from './parseDates'
-import { parseMeasures } from './parseMeasures'
 import { parseNumbers } from './parseNumbers'
+import { parseQuantities } from './parseQuantities'
+import { parseRates } from './parseRates'
 import { createBlankDraft, resolveDrafts } from './resolveDrafts'
 import { splitClauses } from './splitClauses'
 import { tokenizeTranscript } from './tokenizeTranscript'
@@ -14,7 +15,8 @@ export function parseTranscript(transcript: string, context: ParseContext): Entr
   let tokens = tokenizeTranscript(transcript, context)
   tokens = parseNumbers(tokens)
   tokens = parseDates(tokens, context.today)
-  tokens = parseMeasures(tokens, context.maundKg)
+  tokens = parseQuantities(tokens, context.maundKg)
+  tokens = parseRates(tokens)
   tokens = applyCorrections(tokens)
   return resolveDrafts(splitClauses(tokens), context)
 }

@@ -88,7 +88,7 @@ function resolveDraft(
     }
   }
   const type = isSale(clause) ? 'sale' : 'expense'
-  const isOnCredit = hasKind(clause, 'credit')
+  const isOnCredit = hasKind(clause, 'credit', 'receivable')
   const counterpartyIds = filterKind(clause, 'person').flatMap((person) => person.counterpartyIds)
   return {
     ...createBlankDraft(date),
@@ -101,25 +101,32 @@ function resolveDraft(
   }
 }
 
+function hasPurpose(clause: Token[]): boolean {
+  return clause.some(isPurpose) || isSale(clause)
+}
+
+/** Returns the words of `source` that also serve `clause`, which has no purpose of its own. */
+function listSharedTokens(clause: Token[], source: Token[]): Token[] {
+  const areParallel = [clause, source].every((tokens) =>
+    hasKind(tokens, 'crop', 'field', 'quantity'),
+  )
+  if (!areParallel || hasKind(clause, 'unknown')) return []
+  if (!isSale(source)) return filterKind(source, 'keyword', 'hire')
+  // A verb of its own, such as "bought", rules out a sale.
+  return hasKind(clause, 'verb', 'gave', 'expense') ? [] : [{ kind: 'sale' }]
+}
+
 /** In "કપાસ 50,000 અને ઘઉં 30,000 માં વેચ્યા" one sale word or keyword serves both crops. */
-function shareElidedPurpose(clauses: Token[][]): Token[][] {
-  let donor = clauses.find((clause) => clause.some(isPurpose)) ?? []
+function sharePurposes(clauses: Token[][]): Token[][] {
+  let source = clauses.find(hasPurpose) ?? []
   return clauses.map((clause, index) => {
     // ભાડું straight after a sale is the freight to the market.
-    if (hasKind(clause, 'hire') && index > 0 && isSale(clauses[index - 1]))
+    if (hasKind(clause, 'hire') && index > 0 && isSale(clauses[index - 1])) {
       return [...clause, { kind: 'market' }]
-
-    if (clause.some(isPurpose)) donor = clause
-    const isElided =
-      clause !== donor &&
-      !hasKind(clause, 'unknown') &&
-      !isSale(clause) &&
-      [clause, donor].every((tokens) => hasKind(tokens, 'crop', 'field', 'quantity'))
-    // A verb of its own, such as "bought", rules out a shared sale word.
-    const sharedTokens = hasKind(clause, 'verb', 'gave', 'expense')
-      ? filterKind(donor, 'keyword', 'hire')
-      : filterKind(donor, 'keyword', 'hire', 'sale')
-    return isElided ? [...clause, ...sharedTokens] : clause
+    }
+    if (!hasPurpose(clause)) return [...clause, ...listSharedTokens(clause, source)]
+    source = clause
+    return clause
   })
 }
 
@@ -160,7 +167,7 @@ function getInitialCropSeasonIds(clauses: Token[][], context: ParseContext): str
 export function resolveDrafts(clauses: Token[][], context: ParseContext): EntryDraft[] {
   let cropSeasonIds = getInitialCropSeasonIds(clauses, context)
   let date = context.today
-  return shareElidedPurpose(clauses).map((clause) => {
+  return sharePurposes(clauses).map((clause) => {
     cropSeasonIds = findCropSeasonIds(clause, context) ?? [...cropSeasonIds]
     date = filterKind(clause, 'date')[0]?.date ?? date
     return resolveDraft(clause, { cropSeasonIds, date }, context)

@@ -1,8 +1,8 @@
 import { roundPaise } from '../money'
-import { calculateGrossPaise, type QuantityUnit } from '../quantity'
+import { calculateGrossPaise } from '../quantity'
 import { inferRates } from './inferRates'
 import { isSale } from './isSale'
-import { getConversionFactor } from './parseMeasures'
+import { mayBeRate } from './mayBeRate'
 import { chooseQuantity, convertQuantity, type Quantity } from './resolveQuantity'
 import {
   filterKind,
@@ -14,15 +14,9 @@ import {
   type Unit,
 } from './tokens'
 import type { EntryDraft } from './types'
+import { getConversionFactor } from './units'
 
 type Figures = Pick<EntryDraft, 'amountPaise' | 'quantity' | 'quantityUnit' | 'unitPricePaise'>
-
-/** A total that works out at less than this for each unit is more likely to be the rate. */
-const MIN_UNIT_PRICES_PAISE: Partial<Record<QuantityUnit, number>> = {
-  worker_day: 150_00,
-  maund: 100_00,
-  quintal: 300_00,
-}
 
 /** In rupees. A higher rate for produce is more likely to be for a maund or a quintal. */
 const MAX_SALE_RATE_PER_KG = 400
@@ -107,16 +101,6 @@ function resolveGrossFigures(clause: Token[], maundKg: number): Figures {
   return { ...figures, amountPaise: new Set(amountsPaise).size === 1 ? amountsPaise[0] : null }
 }
 
-/** True when the spoken total may be a rate: "20 મણ કપાસ 1500 માં વેચ્યો". */
-function mayBeRate(clause: Token[], { amountPaise, quantity, quantityUnit }: Figures): boolean {
-  if (amountPaise === null || quantity === null || quantityUnit === null) return false
-  if (quantity === 1 || hasKind(clause, 'rate', 'total')) return false
-  if (hasKind(clause, 'rateNoun', 'rateSuffix', 'per')) return true
-  // Picking and freight cost far less for each maund than the produce does.
-  const hasMinimum = quantityUnit === 'worker_day' || isSale(clause)
-  return hasMinimum && amountPaise / quantity < (MIN_UNIT_PRICES_PAISE[quantityUnit] ?? 0)
-}
-
 /** In "गेहूं काटा, मजदूरी 2000" it is the crop that was cut, not the payment. */
 function hasDeduction(clause: Token[]): boolean {
   if (!hasKind(clause, 'deduction')) return false
@@ -131,9 +115,9 @@ function hasDeduction(clause: Token[]): boolean {
 export function resolveFigures(spokenClause: Token[], maundKg: number): Figures {
   const clause = inferRates(spokenClause, maundKg)
   const figures = resolveGrossFigures(clause, maundKg)
-  // A loan is neither income nor a cost, but its interest, which has a keyword, is a cost.
-  const isLoan = hasKind(clause, 'loan') && !hasKind(clause, 'keyword')
+  // Borrowed money is neither income nor a cost.
+  const isLoan = hasKind(clause, 'loan') && !hasKind(clause, 'keyword', 'gave')
   // A draft has no deduction, and a spoken total may be from before or after it.
-  const isUnsure = isLoan || hasDeduction(clause) || mayBeRate(clause, figures)
+  const isUnsure = isLoan || hasDeduction(clause) || mayBeRate(clause, figures, maundKg)
   return isUnsure ? { ...figures, amountPaise: null } : figures
 }

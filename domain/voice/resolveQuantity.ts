@@ -1,7 +1,7 @@
 import { QUANTITY_DECIMALS, QUANTITY_UNITS, type QuantityUnit } from '../quantity'
-import { getConversionFactor } from './parseMeasures'
 import { filterKind, type Token, type TokenOf, type Unit } from './tokens'
 import type { EntryDraft } from './types'
+import { getConversionFactor } from './units'
 
 export type Quantity = TokenOf<'quantity'>
 

@@ -1,6 +1,19 @@
 import { isSale } from './isSale'
 import { resolveExpenseCategory } from './resolveCategory'
-import { filterKind, hasKind, isKind, isPrice, mayBeAmount, type Token } from './tokens'
+import {
+  filterKind,
+  hasKind,
+  isKind,
+  isPrice,
+  mayBeAmount,
+  type Token,
+  type TokenKind,
+} from './tokens'
+
+// prettier-ignore
+const PAYEE_KINDS: TokenKind[] = [
+  'person', 'sharecropperRole', 'unknown', 'unit', 'quantity', 'ofKind', 'honorific',
+]
 
 /** True for a word that says what kind of entry a clause is. */
 export function isPurpose(token: Token): boolean {
@@ -89,7 +102,10 @@ function splitByWordOrder(tokens: Token[]): Token[][] {
       priceIndexes[position],
     )
     const nextPrice: number | undefined = priceIndexes[position + 1]
-    const end = nextPrice && findBoundary(tokens, boundary, priceIndexes[position], nextPrice)
+    const end =
+      nextPrice === undefined
+        ? tokens.length
+        : findBoundary(tokens, boundary, priceIndexes[position], nextPrice)
     if (areSeparateEntries(tokens.slice(windowStart, boundary), tokens.slice(boundary, end))) {
       segments.push(tokens.slice(start, boundary))
       start = boundary
@@ -102,20 +118,11 @@ function splitByWordOrder(tokens: Token[]): Token[][] {
 function splitAtSeparators(tokens: Token[]): Token[][] {
   const segments: Token[][] = [[]]
   tokens.forEach((spokenToken, index) => {
-    let token = spokenToken
-    if (token.kind === 'toOrConjunction') {
-      const isAfterPayee = isKind(
-        tokens[index - 1],
-        'person',
-        'sharecropperRole',
-        'unknown',
-        'unit',
-        'quantity',
-        'ofKind',
-        'honorific',
-      )
-      token = { kind: isAfterPayee ? 'to' : 'conjunction' }
-    }
+    const isAfterPayee = isKind(tokens[index - 1], ...PAYEE_KINDS)
+    const token: Token =
+      spokenToken.kind === 'toOrConjunction'
+        ? { kind: isAfterPayee ? 'to' : 'conjunction' }
+        : spokenToken
     if (isKind(token, 'conjunction', 'pause')) segments.push([])
     segments[segments.length - 1].push(token)
   })

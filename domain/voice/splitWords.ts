@@ -8,12 +8,6 @@ const NOTATION_RULES: [pattern: RegExp, replacement: string][] = [
   // The full stop of an abbreviation is neither a pause nor a decimal point.
   [/(^|[\s\d])(rs|no|રૂ|રુ|रु|रू)\./g, '$1$2 '],
   [/₹ (?=\d)/g, '₹'],
-  // Ordinals that are not a number word and a suffix.
-  [/(?:પહેલી|पहली)(?= (?:તારીખ|तारीख))/g, '1'],
-  [/(?:બીજી|दूसरी)(?= (?:તારીખ|तारीख))/g, '2'],
-  [/(?:ત્રીજી|तीसरी)(?= (?:તારીખ|तारीख))/g, '3'],
-  [/(?:ચોથી|चौथी)(?= (?:તારીખ|तारीख))/g, '4'],
-  [/છઠ્ઠી(?= તારીખ)/g, '6'],
 ]
 
 const NUMERIC_DATE = /\d{1,2}\/\d{1,2}(?:\/\d{2,4})?(?!\d)|\d{1,2}[.-]\d{1,2}[.-]20\d\d/

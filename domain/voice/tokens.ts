@@ -70,6 +70,8 @@ export type Marker =
   | 'sharecropperRole'
   | 'honorific'
   | 'credit'
+  // Money that has yet to come: "લેવાના છે", "आने बाकी".
+  | 'receivable'
   | 'hire'
   | 'land'
   | 'market'
@@ -102,6 +104,7 @@ export type Token =
   | { kind: 'field'; cropSeasonIds: string[] }
   | { kind: 'person'; sharecropperIds: string[]; counterpartyIds: string[] }
   | { kind: 'relativeDay'; daysAgo: number }
+  | { kind: 'ordinal'; day: number }
   | { kind: 'weekday'; weekdayIndex: number }
   | { kind: 'month'; monthIndex: number }
   // Later stages produce the kinds below. A null value is a number that could not be read.

@@ -36,13 +36,13 @@ export const ENGLISH_WORDS: WordVocabulary = {
     lastMonth: 'last_month',
     ago: 'ago before earlier',
     gave: 'gave given paid',
-    verb: 'bought purchased spent',
+    verb: 'bought purchased spent buy purchase',
     perOrFiller: 'a an',
     expense: 'expense cost bill बिल premium प्रीमियम',
     toPreposition: 'to',
     fromPreposition: 'from',
     filler: `the for on in by with i we my our is was were it this that not last price
-      charge charges amount cash credit_card only about around add to_sell buy new crop shop
+      charge charges amount cash credit_card only about around add to_sell new crop shop
       morning evening please as him s कैश चार्ज एग्रो done some no_credit not_on_credit`,
   },
   units: {

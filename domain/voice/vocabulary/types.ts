@@ -33,6 +33,8 @@ export interface WordVocabulary {
   crops: Partial<Record<CropKey, WordList>>
   /** Keyed by the number of days before today. */
   relativeDays: Record<number, WordList>
+  /** Days of the month that are not a number word and a suffix. */
+  ordinals?: Record<number, WordList>
   /** Sunday first. */
   weekdays: WordList[]
   months: WordList[]

@@ -2,66 +2,12 @@ import {
   filterKind,
   isKind,
   type Match,
-  mayBeAmount,
   rewriteTokens,
   type Token,
+  type TokenOf,
   type Unit,
 } from './tokens'
-
-export const WEIGHT_UNITS: Unit[] = ['kg', 'maund', 'quintal', 'tonne']
-
-/** Returns how many `toUnit` make one `fromUnit`, or null when the two do not convert. */
-export function getConversionFactor(fromUnit: Unit, toUnit: Unit, maundKg: number): number | null {
-  if (fromUnit === toUnit) return 1
-  const scales: Partial<Record<Unit, number | null>>[] = [
-    { gram: 0.001, kg: 1, maund: maundKg, quintal: 100, tonne: 1_000 },
-    { millilitre: 0.001, litre: 1 },
-    { minute: 1, hour: 60 },
-    { worker_day: 1, day: 1 },
-  ]
-  for (const { [fromUnit]: fromSize, [toUnit]: toSize } of scales) {
-    if (fromSize && toSize) return fromSize / toSize
-  }
-  return null
-}
-
-/** "વીસ મણ", and "30 મણ 10 કિલો" as 30.5 maunds. */
-function matchQuantity(tokens: Token[], index: number, maundKg: number): Match | null {
-  const numeral = tokens[index]
-  const unitWord = tokens[index + 1]
-  if (numeral.kind !== 'numeral' || numeral.hasCurrency || !isKind(unitWord, 'unit')) return null
-  const quantity: Token = { kind: 'quantity', value: numeral.value, unit: unitWord.unit }
-
-  const restOffset = isKind(tokens[index + 2], 'conjunction', 'toOrConjunction', 'to') ? 3 : 2
-  const [rest, restUnit] = tokens.slice(index + restOffset, index + restOffset + 2)
-  if (isKind(rest, 'numeral') && !rest.hasCurrency && isKind(restUnit, 'unit')) {
-    const factor = getConversionFactor(restUnit.unit, unitWord.unit, maundKg)
-    if (factor !== null && factor < 1) {
-      const value =
-        numeral.value === null || rest.value === null ? null : numeral.value + rest.value * factor
-      return { tokens: [{ ...quantity, value }], length: restOffset + 2 }
-    }
-  }
-  return { tokens: [quantity], length: 2 }
-}
-
-/** A keyword after a small number is counted: "4 लेबर", "બે ટ્રેક્ટર ખાતર", "દસ પંપ". */
-function matchCountedKeyword(tokens: Token[], index: number): Match | null {
-  const count = tokens[index]
-  const keyword = tokens[index + 1]
-  if (count.kind !== 'numeral' || mayBeAmount(count) || !isKind(keyword, 'keyword')) return null
-  if (keyword.category === 'labour' && !keyword.isWeak) {
-    return { tokens: [{ kind: 'quantity', value: count.value, unit: 'worker_day' }], length: 2 }
-  }
-  if (!['machinery', 'transport', 'irrigation'].includes(keyword.category)) return null
-  return {
-    tokens: [
-      { kind: 'quantity', value: count.value, unit: 'load' },
-      { ...keyword, isWeak: true },
-    ],
-    length: 2,
-  }
-}
+import { WEIGHT_UNITS } from './units'
 
 function createRate(numeral: { value: number | null }, unit: Unit | null, length: number): Match {
   return { tokens: [{ kind: 'rate', value: numeral.value, unit }], length }
@@ -79,18 +25,21 @@ function countRateSuffix(tokens: Token[], index: number): number {
   return isKind(word, 'rateSuffix') || (isKind(word, 'rateNoun') && !isBeforeRate) ? length : 0
 }
 
+/** `basis` is the token after "per": a unit, or a quantity such as "20 kg". */
+function createRatePer(numeral: TokenOf<'numeral'>, basis: Token | undefined): Match {
+  if (isKind(basis, 'unit')) return createRate(numeral, basis.unit, 3)
+  if (isKind(basis, 'quantity') && basis.value && numeral.value !== null) {
+    return createRate({ value: numeral.value / basis.value }, basis.unit, 3)
+  }
+  // A rate per unknown unit converts to no quantity.
+  return createRate(numeral, 'specification', 2)
+}
+
 /** "પંદરસોના ભાવે", "2400 प्रति क्विंटल", "20 रुपये किलो". */
 function matchTrailingRate(tokens: Token[], index: number, quantityCount: number): Match | null {
   const [numeral, second, third] = tokens.slice(index, index + 3)
   if (!isKind(numeral, 'numeral')) return null
-  if (isKind(second, 'per')) {
-    if (isKind(third, 'quantity') && third.value && numeral.value !== null) {
-      return createRate({ value: numeral.value / third.value }, third.unit, 3)
-    }
-    // A rate per unknown unit converts to no quantity.
-    if (!isKind(third, 'unit')) return createRate(numeral, 'specification', 2)
-    return createRate(numeral, third.unit, 3 + countRateSuffix(tokens, index + 3))
-  }
+  if (isKind(second, 'per')) return createRatePer(numeral, third)
   // "300 a bag", "1350 की बोरी". "500 રૂપિયા મજૂરને" is a payment to a worker.
   const unitOffset = (isOf(second) || isKind(second, 'perOrFiller')) && quantityCount > 0 ? 2 : 1
   const unitWord = tokens[index + unitOffset]
@@ -166,30 +115,13 @@ function matchQuantityAsRate(tokens: Token[], index: number, quantityCount: numb
   return createRate(token, token.unit, 1 + suffixLength)
 }
 
-/** In "50 किलो की 4 बोरी" the weight only describes the bags. */
-function matchPackSize(tokens: Token[], index: number): Match | null {
-  const isLinked = isOf(tokens[index + 1]) || isKind(tokens[index + 1], 'ofKind')
-  const pack = tokens[index + 2]
-  const isPack = isKind(pack, 'quantity') && (pack.unit === 'bag' || pack.unit === 'piece')
-  const size = tokens[index]
-  return size.kind === 'quantity' && isLinked && isPack && size.unit !== pack.unit
-    ? { tokens: [], length: 2 }
-    : null
-}
-
-/** Turns the numerals that are quantities or rates into such tokens. The others may be amounts. */
-export function parseMeasures(numeralTokens: Token[], maundKg: number): Token[] {
-  const tokens = rewriteTokens(
-    numeralTokens,
-    (_, index) =>
-      matchQuantity(numeralTokens, index, maundKg) ?? matchCountedKeyword(numeralTokens, index),
-  )
+/** Replaces each numeral that the words around it mark as a unit price by a `rate`. */
+export function parseRates(tokens: Token[]): Token[] {
   const quantityCount = filterKind(tokens, 'quantity').length
   return rewriteTokens(tokens, (_, index) =>
     tokens[index].kind === 'numeral'
       ? matchTrailingRate(tokens, index, quantityCount)
       : (matchLeadingRate(tokens, index, quantityCount) ??
-        matchQuantityAsRate(tokens, index, quantityCount) ??
-        matchPackSize(tokens, index)),
+        matchQuantityAsRate(tokens, index, quantityCount)),
   )
 }
