@@ -70,7 +70,8 @@ function isCropSoldAtRate(clause: Token[]): boolean {
 /** True when the clause is income. A sale is the book's only income type, so a subsidy is one too. */
 export function isSale(clause: Token[]): boolean {
   const verbIndex = clause.findIndex((token) => isKind(token, 'received', 'arrived'))
-  if (hasKind(clause, 'deduction') && hasKind(clause, 'sale', 'received')) return true
+  const hasProceeds = hasKind(clause, 'sale', 'received') || hasNumeralBefore(clause, 'arrived')
+  if (hasProceeds && hasKind(clause, 'deduction')) return true
   if (hasKind(clause, 'sale')) return !isCostAfterSale(clause)
   if (hasKind(clause, 'advance', 'loan')) return false
   if (verbIndex >= 0) return isMoneyReceived(clause, verbIndex)

@@ -82,7 +82,8 @@ function resolveGrossFigures(clause: Token[], maundKg: number): Figures {
     unitPricePaise: null,
   }
 
-  const hasOnlyTotal = !hasKind(clause, 'quantity') && hasKind(clause, 'total', 'received')
+  const hasOnlyTotal =
+    !hasKind(clause, 'quantity') && hasKind(clause, 'total', 'received', 'arrived')
   if (rates.length > 0 && !hasOnlyTotal) {
     if (rates.length > 1 || !quantity?.value) return figures
     if (isSale(clause) && mayBePerOtherUnit(rates[0], quantity)) return figures
