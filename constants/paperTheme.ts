@@ -1,12 +1,13 @@
-import { MD3LightTheme, type MD3Theme, configureFonts } from 'react-native-paper'
+// Paper's Babel plugin has no mapping for MD3LightTheme, so that name would bundle every component.
+import { DefaultTheme, type MD3Theme, configureFonts } from 'react-native-paper'
 
 import { COLORS, TONES } from './theme'
 import { getFontStyle } from './typography'
 
 export const PAPER_THEME: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: COLORS.brand,
     onPrimary: COLORS.onDark,
     background: COLORS.page,

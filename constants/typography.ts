@@ -33,6 +33,8 @@ export interface FontStyle {
 
 /** The type is already large; layouts are checked up to this system font scale. */
 export const MAX_FONT_SCALE = 1.3
+/** For text whose width is fixed by its neighbours, where a larger scale would break a word. */
+export const COMPACT_FONT_SCALE = 1.1
 
 const GUJARATI_CHARACTER = /[\u0A80-\u0AFF]/
 

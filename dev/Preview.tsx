@@ -1,6 +1,7 @@
-import { App } from '@/app/App'
 import { type ReactNode, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { App } from '@/app/App'
 
 import type { FakeAdapters } from './fakes/createFakeAdapters'
 import { DevPanel } from './panel/DevPanel'
@@ -10,6 +11,8 @@ export function Preview({ adapters }: { adapters: FakeAdapters }): ReactNode {
   const [launchCount, setLaunchCount] = useState(0)
   return (
     <ScrollView contentContainerStyle={styles.page}>
+      {/* A phone draws no focus ring around an input. */}
+      <style>{'[data-testid=phone] :is(input, textarea) { outline: none }'}</style>
       <View testID="phone" style={styles.phone}>
         <App key={launchCount} adapters={adapters} />
       </View>

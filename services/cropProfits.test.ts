@@ -41,13 +41,13 @@ describe('getHomeSummary', () => {
   ])("with an end date of %p lists another season's crop %p times", (endDate, expectedCount) => {
     updateRecord(ledger, 'crop_season', cotton.id, { endDate })
 
-    expect(getHomeSummary(ledger, null, TODAY).otherActiveCropProfits).toHaveLength(expectedCount)
+    expect(getHomeSummary(ledger, null, TODAY).otherActiveCrops).toHaveLength(expectedCount)
   })
 
   it("leaves out another season's crop on an archived field", () => {
     updateRecord(ledger, 'field', cotton.fieldId, { archived: true })
 
-    expect(getHomeSummary(ledger, null, TODAY).otherActiveCropProfits).toEqual([])
+    expect(getHomeSummary(ledger, null, TODAY).otherActiveCrops).toEqual([])
   })
 })
 

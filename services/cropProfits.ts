@@ -7,6 +7,7 @@ import type { LocalDate } from '@/domain/dates'
 import { type CategoryTotal, type Profit, calculateProfit, sumByCategory } from '@/domain/profit'
 import {
   type CropPeriod,
+  compareSeasons,
   getDefaultSeason,
   isInPeriod,
   isSamePeriod,
@@ -15,14 +16,9 @@ import {
 import { calculateOwnerNetPaise } from '@/domain/settlement'
 import { filterLinkedSharecroppers } from '@/domain/shareTerms'
 
-export interface CropProfit {
-  crop: FieldCrop
-  profit: Profit
-}
-
 export interface ProfitSummary {
   profit: Profit
-  cropProfits: CropProfit[]
+  crops: readonly FieldCrop[]
   categoryTotals: CategoryTotal[]
   /** The net less the share-croppers' entitlements; null when no crop is shared. */
   ownerNetPaise: number | null
@@ -32,7 +28,7 @@ export interface HomeSummary extends ProfitSummary {
   period: CropPeriod
   selectablePeriods: CropPeriod[]
   /** Crops outside `period` that are still active: kharif cotton is sold well into rabi. */
-  otherActiveCropProfits: CropProfit[]
+  otherActiveCrops: FieldCrop[]
 }
 
 export type CropScope = 'season' | 'year'
@@ -41,6 +37,10 @@ export interface CropSummary extends ProfitSummary {
   crop: FieldCrop
   /** The whole farm's result for the crop's year; null in the season scope. */
   farmYearProfit: Profit | null
+}
+
+export function getCropProfit(ledger: Ledger, cropSeasonId: string): Profit {
+  return calculateProfit(sumEntries(ledger, [cropSeasonId]))
 }
 
 export function summarizeCrops(ledger: Ledger, crops: readonly FieldCrop[]): ProfitSummary {
@@ -53,10 +53,7 @@ export function summarizeCrops(ledger: Ledger, crops: readonly FieldCrop[]): Pro
     profit: calculateProfit(entrySums),
     ownerNetPaise:
       sharecroppers.length === 0 ? null : calculateOwnerNetPaise(entrySums, sharecroppers),
-    cropProfits: crops.map((crop) => ({
-      crop,
-      profit: calculateProfit(entrySums.filter((entrySum) => entrySum.cropSeasonId === crop.id)),
-    })),
+    crops,
     categoryTotals: sumByCategory(entrySums),
   }
 }
@@ -82,7 +79,7 @@ export function getHomeSummary(
     ...summarizeCrops(ledger, periodCrops),
     period,
     selectablePeriods,
-    otherActiveCropProfits: summarizeCrops(ledger, otherActiveCrops.toReversed()).cropProfits,
+    otherActiveCrops: otherActiveCrops.sort((first, second) => compareSeasons(second, first)),
   }
 }
 

@@ -86,7 +86,7 @@ export function CropDetailScreen({
       {summary.categoryTotals.length === 0 ? (
         <EmptyState icon="notebook-pen" message={t('crops.noEntries')} />
       ) : (
-        <CropMetricsCard summary={summary} />
+        <CropMetricsCard crops={summary.crops} />
       )}
       {scope === 'season' && crop.endDate === null && (
         <Button

@@ -78,19 +78,11 @@ export function FieldDetailScreen({ route }: StaticScreenProps<{ fieldId: string
       title={name}
       onBack={navigation.goBack}
       headerActions={
-        <>
-          <IconButton
-            icon="trash"
-            tone={TONES.expense}
-            label={t('fields.delete')}
-            onPress={() => (hasFieldEntries(ledger, fieldId) ? offerArchive() : confirmDeletion())}
-          />
-          <IconButton
-            icon="pencil"
-            label={t('fields.editTitle')}
-            onPress={() => navigation.navigate('FieldForm', { fieldId })}
-          />
-        </>
+        <IconButton
+          icon="pencil"
+          label={t('fields.editTitle')}
+          onPress={() => navigation.navigate('FieldForm', { fieldId })}
+        />
       }
       footer={
         field.archived ? (
@@ -127,6 +119,12 @@ export function FieldDetailScreen({ route }: StaticScreenProps<{ fieldId: string
           onPress={() => navigation.navigate('CropDetail', { cropSeasonId: crop.id })}
         />
       ))}
+      <Button
+        variant="text"
+        icon="trash"
+        label={t('fields.delete')}
+        onPress={() => (hasFieldEntries(ledger, fieldId) ? offerArchive() : confirmDeletion())}
+      />
     </Screen>
   )
 }

@@ -7,16 +7,17 @@ import { CropProfitRow } from '@/components/crops/CropProfitRow'
 import { PeriodPill } from '@/components/crops/PeriodPill'
 import { ProfitCard } from '@/components/crops/ProfitCard'
 import { DueReminders } from '@/components/reminders/DueReminders'
+import { Button } from '@/components/ui/Button'
+import { ButtonRow } from '@/components/ui/ButtonRow'
 import { IconButton } from '@/components/ui/IconButton'
-import { Row } from '@/components/ui/ListRow'
-import { RowGroup } from '@/components/ui/RowGroup'
+import { PageList } from '@/components/ui/PageList'
 import { Screen } from '@/components/ui/Screen'
 import { SectionHeader } from '@/components/ui/SectionHeader'
-import { TONES } from '@/constants/theme'
+import type { FieldCrop } from '@/domain/crops'
 import type { CropPeriod } from '@/domain/seasons'
 import { useLedgerQuery } from '@/hooks/useLedger'
 import { useToday } from '@/hooks/useToday'
-import { type CropProfit, getHomeSummary } from '@/services/cropProfits'
+import { getHomeSummary } from '@/services/cropProfits'
 import { useSettingsStore } from '@/store/useSettingsStore'
 
 import { FarmSetupPrompt } from './FarmSetupPrompt'
@@ -28,30 +29,74 @@ export function HomeScreen(): ReactNode {
   const hasAccount = useSettingsStore((settings) => settings.sessionStatus !== 'signed_out')
   const [selectedPeriod, setSelectedPeriod] = useState<CropPeriod | null>(null)
   const summary = useLedgerQuery((ledger) => getHomeSummary(ledger, selectedPeriod, today))
+  const isEmpty = summary.crops.length === 0
 
-  function renderCropRow(cropProfit: CropProfit): ReactNode {
-    const cropSeasonId = cropProfit.crop.id
+  function renderCropRow(crop: FieldCrop): ReactNode {
     return (
       <CropProfitRow
-        key={cropSeasonId}
-        cropProfit={cropProfit}
+        key={crop.id}
+        crop={crop}
         period={summary.period}
-        onPress={() => navigation.navigate('CropDetail', { cropSeasonId })}
-        onSpeak={() => navigation.navigate('VoiceEntry', { cropSeasonId })}
+        onPress={() => navigation.navigate('CropDetail', { cropSeasonId: crop.id })}
+        onSpeak={() => navigation.navigate('VoiceEntry', { cropSeasonId: crop.id })}
       />
     )
   }
 
-  const dueReminders = (
-    <DueReminders
-      onOpenReminder={(reminderId) => navigation.navigate('ReminderForm', { reminderId })}
-      onOpenList={() => navigation.navigate('Reminders')}
-    />
+  const alerts = (
+    <>
+      {hasAccount && <BackupAlert onPress={() => navigation.navigate('Backup')} />}
+      <DueReminders
+        onOpenReminder={(reminderId) => navigation.navigate('ReminderForm', { reminderId })}
+        onOpenList={() => navigation.navigate('Reminders')}
+      />
+    </>
+  )
+
+  const header = (
+    <>
+      <ProfitCard
+        summary={summary}
+        pill={
+          <PeriodPill
+            period={summary.period}
+            periods={summary.selectablePeriods}
+            onChange={setSelectedPeriod}
+          />
+        }
+      />
+      {alerts}
+      <SectionHeader
+        title={t('home.crops')}
+        action={{
+          icon: 'plus',
+          label: t('entry.add'),
+          onPress: () => navigation.navigate('EntryForm', {}),
+        }}
+      />
+      {summary.crops.map(renderCropRow)}
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          icon="store"
+          label={t('credit.title')}
+          onPress={() => navigation.navigate('Credit')}
+        />
+        <Button
+          variant="secondary"
+          icon="list"
+          label={t('history.title')}
+          onPress={() => navigation.navigate('AllEntries')}
+        />
+      </ButtonRow>
+      {summary.otherActiveCrops.length > 0 && <SectionHeader title={t('home.otherCrops')} />}
+    </>
   )
 
   return (
     <Screen
       title={t('common.appName')}
+      isScrollable={isEmpty}
       headerActions={
         <>
           <IconButton
@@ -67,53 +112,13 @@ export function HomeScreen(): ReactNode {
         </>
       }
     >
-      {hasAccount && <BackupAlert onPress={() => navigation.navigate('Backup')} />}
-      {summary.cropProfits.length === 0 ? (
+      {isEmpty ? (
         <>
-          {dueReminders}
+          {alerts}
           <FarmSetupPrompt />
         </>
       ) : (
-        <>
-          <ProfitCard
-            summary={summary}
-            pill={
-              <PeriodPill
-                period={summary.period}
-                periods={summary.selectablePeriods}
-                onChange={setSelectedPeriod}
-              />
-            }
-          />
-          {dueReminders}
-          <SectionHeader
-            title={t('home.crops')}
-            action={{
-              icon: 'plus',
-              label: t('entry.add'),
-              onPress: () => navigation.navigate('EntryForm', {}),
-            }}
-          />
-          {summary.cropProfits.map(renderCropRow)}
-          {summary.otherActiveCropProfits.length > 0 && (
-            <SectionHeader title={t('home.otherCrops')} />
-          )}
-          {summary.otherActiveCropProfits.map(renderCropRow)}
-          <RowGroup>
-            <Row
-              icon="store"
-              tone={TONES.orange}
-              title={t('credit.title')}
-              onPress={() => navigation.navigate('Credit')}
-            />
-            <Row
-              icon="list"
-              tone={TONES.blue}
-              title={t('history.title')}
-              onPress={() => navigation.navigate('AllEntries')}
-            />
-          </RowGroup>
-        </>
+        <PageList header={header} items={summary.otherActiveCrops} renderItem={renderCropRow} />
       )}
     </Screen>
   )

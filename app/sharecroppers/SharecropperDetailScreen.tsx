@@ -97,6 +97,12 @@ export function SharecropperDetailScreen({
         />
       </TileGrid>
       <SectionHeader title={t('sharecroppers.advancesHeading')} />
+      <Button
+        variant="secondary"
+        icon="mic"
+        label={t('sharecroppers.speakAdvance')}
+        onPress={() => navigation.navigate('VoiceEntry', { sharecropperId })}
+      />
       {advances.length === 0 && (
         <AlertRow severity="info" icon="wallet" message={t('sharecroppers.noAdvances')} />
       )}
@@ -111,14 +117,7 @@ export function SharecropperDetailScreen({
       isScrollable={false}
       headerActions={
         isActive && (
-          <>
-            <IconButton
-              icon="mic"
-              label={t('sharecroppers.speakAdvance')}
-              onPress={() => navigation.navigate('VoiceEntry', { sharecropperId })}
-            />
-            <IconButton icon="pencil" label={t('sharecroppers.editTitle')} onPress={openForm} />
-          </>
+          <IconButton icon="pencil" label={t('sharecroppers.editTitle')} onPress={openForm} />
         )
       }
       footer={

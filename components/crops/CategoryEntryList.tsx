@@ -62,7 +62,7 @@ export function CategoryEntryList({
   const formatEntryDetails = useEntryDetailsText()
   const today = useToday()
   const [expandedCategories, setExpandedCategories] = useState<Category[]>([])
-  const crops = summary.cropProfits.map(({ crop }) => crop)
+  const { crops } = summary
   const entries = useLedgerQuery((ledger) =>
     listEntries(ledger, {
       cropSeasonIds: crops.map((crop) => crop.id),

@@ -5,18 +5,17 @@ import { AlertRow } from '@/components/ui/AlertRow'
 import { Card } from '@/components/ui/Card'
 import { FigureRow } from '@/components/ui/FigureRow'
 import { SectionHeader } from '@/components/ui/SectionHeader'
+import type { FieldCrop } from '@/domain/crops'
 import { formatRupees, formatSignedRupees } from '@/domain/money'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useLedgerQuery } from '@/hooks/useLedger'
 import { compareWithLastYear } from '@/services/cropMetrics'
-import type { ProfitSummary } from '@/services/cropProfits'
 import { useSettingsStore } from '@/store/useSettingsStore'
 
-export function CropMetricsCard({ summary }: { summary: ProfitSummary }): ReactNode {
+export function CropMetricsCard({ crops }: { crops: readonly FieldCrop[] }): ReactNode {
   const { t } = useTranslation()
   const { formatQuantity } = useFormatter()
   const areaUnit = useSettingsStore((settings) => settings.areaUnit)
-  const crops = summary.cropProfits.map(({ crop }) => crop)
   const { metrics, lastYearMetrics } = useLedgerQuery((ledger) =>
     compareWithLastYear(ledger, crops),
   )

@@ -10,28 +10,28 @@ import { describeSignedAmount } from '@/components/ui/signedAmount'
 import { Touchable, joinLabels } from '@/components/ui/Touchable'
 import { getCropStyle } from '@/constants/cropStyles'
 import { COLORS, SPACING, TONES } from '@/constants/theme'
+import { COMPACT_FONT_SCALE } from '@/constants/typography'
+import type { FieldCrop } from '@/domain/crops'
 import { getOutcome } from '@/domain/profit'
 import { type CropPeriod, isSamePeriod } from '@/domain/seasons'
 import { useFormatter } from '@/hooks/useFormatter'
+import { useLedgerQuery } from '@/hooks/useLedger'
 import { joinFacts } from '@/locales/formatter'
-import type { CropProfit } from '@/services/cropProfits'
+import { getCropProfit } from '@/services/cropProfits'
 
 interface CropProfitRowProps {
-  cropProfit: CropProfit
+  crop: FieldCrop
   /** The period that the screen shows. The row names the crop's season when it differs. */
   period: CropPeriod
   onPress: () => void
   onSpeak: () => void
 }
 
-export function CropProfitRow({
-  cropProfit: { crop, profit },
-  period,
-  onPress,
-  onSpeak,
-}: CropProfitRowProps): ReactNode {
+export function CropProfitRow({ crop, period, onPress, onSpeak }: CropProfitRowProps): ReactNode {
   const { t } = useTranslation()
   const { formatCropName, formatCropWithField, formatPeriod } = useFormatter()
+  // Queried by the row, so that a crop which is off the screen costs nothing.
+  const profit = useLedgerQuery((ledger) => getCropProfit(ledger, crop.id))
   const cropName = formatCropName(crop.cropName)
   const caption = joinFacts(crop.fieldName, !isSamePeriod(crop, period) && formatPeriod(crop))
   const net = describeSignedAmount(profit.netPaise)
@@ -55,7 +55,11 @@ export function CropProfitRow({
             </AppText>
           </View>
           <View style={layout.textRow}>
-            <AppText variant="rowTitle" color={net.color}>
+            <AppText
+              variant="rowTitle"
+              color={net.color}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {net.text}
             </AppText>
             <AppText variant="caption" color={net.color}>

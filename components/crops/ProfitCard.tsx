@@ -20,14 +20,13 @@ interface ProfitCardProps {
 }
 
 export function ProfitCard({
-  summary: { profit, cropProfits, ownerNetPaise },
+  summary: { profit, crops, ownerNetPaise },
   pill,
 }: ProfitCardProps): ReactNode {
   const { t } = useTranslation()
   const today = useToday()
   const outcome = getOutcome(profit)
-  const isFinalLoss =
-    outcome === 'loss' && !cropProfits.some(({ crop }) => isCropActive(crop, today))
+  const isFinalLoss = outcome === 'loss' && !crops.some((crop) => isCropActive(crop, today))
   const netText = formatSignedRupees(profit.netPaise)
   const outcomeText = t(`terms.outcome.${outcome}`)
 

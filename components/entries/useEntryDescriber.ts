@@ -39,12 +39,12 @@ export function useEntryDescriber({ crops, sharecroppers, today }: EntryChoices)
   }
 
   return {
-    describeBriefly: (values) =>
-      joinFacts(
-        formatRupees(parseRupees(values.amount) ?? 0),
-        describePurpose(values),
-        describeAccount(values),
-      ),
+    describeBriefly(values) {
+      const amountPaise = parseRupees(values.amount)
+      const amountText =
+        amountPaise === null ? t('common.amountQuestion') : formatRupees(amountPaise)
+      return joinFacts(amountText, describePurpose(values), describeAccount(values))
+    },
     describeInWords(values) {
       const amountPaise = parseRupees(values.amount)
       const phrases = [

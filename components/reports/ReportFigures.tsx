@@ -24,7 +24,13 @@ export function ReportFigures({ report }: { report: Report }): ReactNode {
 
   return (
     <>
-      <ProfitCard summary={{ ...report, ownerNetPaise: null }} />
+      <ProfitCard
+        summary={{
+          profit: report.profit,
+          crops: cropProfits.map(({ crop }) => crop),
+          ownerNetPaise: null,
+        }}
+      />
       {isWholeSeason && (
         <CropComparisonCard
           title={t('metrics.profitPerArea', { unit: t(`terms.areaUnit.${areaUnit}`) })}

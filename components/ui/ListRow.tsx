@@ -40,7 +40,7 @@ export function Row({ icon, tone, leading, title, caption, amount, onPress }: Ro
           )}
         </View>
         {caption ? (
-          <AppText variant="caption" color={COLORS.caption} numberOfLines={4}>
+          <AppText variant="caption" color={COLORS.caption}>
             {caption}
           </AppText>
         ) : null}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { COLORS, SPACING } from '@/constants/theme'
+import { COMPACT_FONT_SCALE } from '@/constants/typography'
 
 import { AppText } from './AppText'
 import { IconButton } from './IconButton'
@@ -27,11 +28,21 @@ export function ScreenHeader({
     <View style={[layout.row, styles.header]}>
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
       <View style={layout.fill}>
-        <AppText role="heading" variant={onBack ? 'sectionTitle' : 'pageTitle'} numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant={onBack ? 'sectionTitle' : 'pageTitle'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" color={COLORS.caption} numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color={COLORS.caption}
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : null}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { COLORS, RADII, SPACING } from '@/constants/theme'
+import { COMPACT_FONT_SCALE } from '@/constants/typography'
 
 import { AppText } from './AppText'
 import { playHaptic } from './haptics'
@@ -34,7 +35,12 @@ export function SegmentedControl<Value>({
               onChange(option.value)
             }}
           >
-            <AppText variant="label" color={isSelected ? COLORS.onDark : COLORS.caption} isCentered>
+            <AppText
+              variant="label"
+              color={isSelected ? COLORS.onDark : COLORS.caption}
+              isCentered
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {option.label}
             </AppText>
           </Touchable>

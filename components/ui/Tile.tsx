@@ -3,12 +3,16 @@ import { StyleSheet, View } from 'react-native'
 
 import type { TileStyle } from '@/constants/categoryStyles'
 import { COLORS, SPACING } from '@/constants/theme'
+import { COMPACT_FONT_SCALE } from '@/constants/typography'
 
 import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { IconTile } from './IconTile'
 import { layout } from './layout'
 import { Touchable } from './Touchable'
+
+/** A Latin word that fills a tile's width at the normal size. */
+const LONG_WORD = /[a-z]{11}/i
 
 interface TileProps extends TileStyle {
   label: string
@@ -29,7 +33,11 @@ export function Tile({ icon, tone, label, isSelected, isDisabled, onPress }: Til
       style={[layout.card, styles.tile, isSelected && styles.selectedTile]}
     >
       <IconTile icon={icon} tone={tone} size={40} />
-      <AppText variant="caption" isCentered maxFontSizeMultiplier={1.1}>
+      <AppText
+        variant="caption"
+        isCentered
+        maxFontSizeMultiplier={LONG_WORD.test(label) ? 1 : COMPACT_FONT_SCALE}
+      >
         {label}
       </AppText>
       {isSelected && (
@@ -53,7 +61,7 @@ const styles = StyleSheet.create({
     maxWidth: '33%',
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 2,
+
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
     borderWidth: 1.5,

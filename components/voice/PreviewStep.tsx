@@ -19,6 +19,8 @@ import type { EntryChoices } from '@/hooks/useEntryChoices'
 import { useSchemaForm } from '@/hooks/useSchemaForm'
 import type { ParsedTranscript } from '@/services/voiceDrafts'
 
+import { DraftOverview } from './DraftOverview'
+
 interface PreviewStepProps extends ParsedTranscript {
   choices: EntryChoices
   onSave: (values: EntryFormValues) => void
@@ -75,6 +77,7 @@ export function PreviewStep({
       }
     >
       <AlertRow severity="info" icon="audio-lines" message={`“${transcript}”`} />
+      {hasSeveralCards && <DraftOverview control={form.control} choices={choices} />}
       {cards.map((card, index) => (
         // A card remounts when its index changes, because its fields are bound by index.
         <Card key={`${card.id}/${index}`}>

@@ -1,9 +1,10 @@
+import { isMatch } from 'date-fns/isMatch'
+import { type ReactNode, useState } from 'react'
+
 import { Button } from '@/components/ui/Button'
 import { Sheet } from '@/components/ui/Sheet'
 import { TextField } from '@/components/ui/TextField'
 import type { DatePickerProps } from '@/platform/DatePicker'
-import { isMatch } from 'date-fns/isMatch'
-import { type ReactNode, useState } from 'react'
 
 const DATE_PATTERN = 'yyyy-MM-dd'
 

@@ -1,7 +1,8 @@
+import type { SqlJsStatic } from 'sql.js'
+
 import { systemClock } from '@/platform/Clock'
 import type { PlatformAdapters } from '@/platform/PlatformAdapters'
 import { type FakeNotifier, createFakeNotifier } from '@/test/fakeNotifier'
-import type { SqlJsStatic } from 'sql.js'
 
 import { FakeDatePicker } from './FakeDatePicker'
 import { type FakeDevice, createFakeDevice, subscribeToSwitch } from './fakeDevice'
@@ -10,10 +11,15 @@ import { type FakeLocationService, createFakeLocationService } from './fakeLocat
 import { type FakeSpeechEngine, createFakeSpeechEngine } from './fakeSpeechEngine'
 import { type FakeSpeechSynthesizer, createFakeSpeechSynthesizer } from './fakeSpeechSynthesizer'
 import { type TokenPersistence, createFakeTokenStore } from './fakeTokenStore'
-import { type DatabasePersistence, createSqlJsDatabaseFile } from './sqlJsDatabaseFile'
+import {
+  type DatabasePersistence,
+  type FakeDatabaseFile,
+  createSqlJsDatabaseFile,
+} from './sqlJsDatabaseFile'
 
 /** The stand-ins, with the controls that the dev panel and the tests use. */
 export interface FakeAdapters extends PlatformAdapters, FakeFiles {
+  databaseFile: FakeDatabaseFile
   device: FakeDevice
   locationService: FakeLocationService
   notifier: FakeNotifier

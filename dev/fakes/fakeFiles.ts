@@ -1,8 +1,9 @@
 // The stand-ins that exchange files. They share one in-memory file system of text files.
 
+import { type StoreApi, createStore } from 'zustand/vanilla'
+
 import type { PlatformAdapters } from '@/platform/PlatformAdapters'
 import type { SharedFileType } from '@/platform/ShareSheet'
-import { type StoreApi, createStore } from 'zustand/vanilla'
 
 import type { FakeDevice } from './fakeDevice'
 

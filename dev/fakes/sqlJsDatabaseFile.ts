@@ -1,5 +1,6 @@
-import type { DatabaseFile, SqlValue } from '@/platform/DatabaseFile'
 import type { Database, SqlJsStatic, Statement } from 'sql.js'
+
+import type { DatabaseFile, SqlValue } from '@/platform/DatabaseFile'
 
 import type { FakeDevice } from './fakeDevice'
 
@@ -9,12 +10,17 @@ export interface DatabasePersistence {
   saveBytes(bytes: Uint8Array | undefined): void
 }
 
+export interface FakeDatabaseFile extends DatabaseFile {
+  /** Discards the data and frees its memory, as uninstalling the app would. */
+  remove(): void
+}
+
 /** Real SQLite, compiled to WebAssembly. Its data outlives a connection, as a file's does. */
 export function createSqlJsDatabaseFile(
   sqlJs: SqlJsStatic,
   device: FakeDevice,
   persistence?: DatabasePersistence,
-): DatabaseFile {
+): FakeDatabaseFile {
   let database: Database | null = new sqlJs.Database(persistence?.initialBytes)
 
   function runQuery<Row>(
@@ -43,7 +49,7 @@ export function createSqlJsDatabaseFile(
       queryArrays: (sql, parameters) => runQuery(sql, parameters, (row) => row.get()),
       close: () => {},
     }),
-    async remove() {
+    remove() {
       database?.close()
       database = null
       persistence?.saveBytes(undefined)

@@ -1,19 +1,26 @@
-import { openLedger } from '@/db/ledger'
-import { LANGUAGES, type Language } from '@/domain/language'
 import type { ReactNode } from 'react'
 
+import { openLedger } from '@/db/ledger'
+import { LANGUAGES, type Language } from '@/domain/language'
+
 import type { PanelProps } from './PanelProps'
+import { addExtremeValues } from '../sampleFarm/addExtremeValues'
 import { addSampleFarm } from '../sampleFarm/addSampleFarm'
 
 export function DataControls({ adapters, restartApp }: PanelProps): ReactNode {
-  async function resetApp(): Promise<void> {
-    await adapters.databaseFile.remove()
+  function resetApp(): void {
+    adapters.databaseFile.remove()
     restartApp()
   }
 
   async function loadSampleFarm(language: Language): Promise<void> {
-    await adapters.databaseFile.remove()
+    adapters.databaseFile.remove()
     addSampleFarm(await openLedger(adapters), language)
+    restartApp()
+  }
+
+  async function loadExtremeValues(): Promise<void> {
+    addExtremeValues(await openLedger(adapters))
     restartApp()
   }
 
@@ -25,6 +32,7 @@ export function DataControls({ adapters, restartApp }: PanelProps): ReactNode {
           Sample farm ({language})
         </button>
       ))}
+      <button onClick={loadExtremeValues}>Extreme values</button>
       <button onClick={restartApp}>Restart</button>
       <button onClick={resetApp}>Reset</button>
     </fieldset>

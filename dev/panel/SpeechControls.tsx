@@ -1,5 +1,6 @@
-import { SPEECH_FAILURES } from '@/platform/SpeechEngine'
 import { type ReactNode, useState } from 'react'
+
+import { SPEECH_FAILURES } from '@/platform/SpeechEngine'
 
 import type { PanelProps } from './PanelProps'
 

@@ -1,5 +1,6 @@
-import type { LocationFix } from '@/domain/boundary/walk'
 import { type ReactNode, useEffect, useState } from 'react'
+
+import type { LocationFix } from '@/domain/boundary/walk'
 
 import type { PanelProps } from './PanelProps'
 import { simulateWalk } from '../walk/simulateWalk'

@@ -1,8 +1,9 @@
 // Renders constants/logo.ts to the launcher and splash images in assets/.
 
+import { chromium } from '@playwright/test'
+
 import { LOGO_PATHS } from '@/constants/logo'
 import { COLORS, GRADIENTS } from '@/constants/theme'
-import { chromium } from '@playwright/test'
 
 import { findChromium } from './findChromium'
 

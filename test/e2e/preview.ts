@@ -2,6 +2,7 @@ import { join } from 'node:path'
 
 import { expect } from '@playwright/test'
 
+import { createFakeBackend } from '@/dev/backend/createFakeBackend'
 import { FAKE_BACKEND_PORT } from '@/dev/backend/devProtocol'
 
 const EXPORT_DIRECTORY = 'dev/dist'
@@ -14,8 +15,19 @@ export async function openPreview(page) {
       path: join(EXPORT_DIRECTORY, pathname === '/' ? 'index.html' : decodeURIComponent(pathname)),
     })
   })
-  // A fake backend left running by `npm run dev` must not receive a test's requests.
-  await page.route(`http://localhost:${FAKE_BACKEND_PORT}/**`, (route) => route.abort())
+  const backend = await createFakeBackend()
+  await page.route(`http://localhost:${FAKE_BACKEND_PORT}/**`, async (route, request) => {
+    const response = await backend.fetch(request.url(), {
+      method: request.method(),
+      headers: request.headers(),
+      body: request.postData() ?? undefined,
+    })
+    await route.fulfill({
+      status: response.status,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      body: await response.text(),
+    })
+  })
   await page.clock.setSystemTime('2027-01-08T10:00:00+05:30')
   await page.goto('http://localhost/')
 
@@ -34,6 +46,7 @@ export async function openPreview(page) {
   }
 
   return {
+    backend,
     phone,
     panel,
     tapControl,
