@@ -10,6 +10,4 @@ export interface SqliteConnection {
 export interface DatabaseFile {
   /** Creates the file if it does not exist. */
   open(): Promise<SqliteConnection>
-  /** Deletes the file and its journals. The connection must be closed first. */
-  remove(): Promise<void>
 }

@@ -11,6 +11,7 @@ import { createNotifier } from './notifier'
 import { createPdfPrinter } from './pdfPrinter'
 import { createBackupServer } from '../BackupServer'
 import { locationService } from './locationService'
+import { getNativeBoundaryMap } from './NativeBoundaryMap'
 import { NativeDatePicker } from './NativeDatePicker'
 import { createNetworkStatus } from './networkStatus'
 import { photoPicker } from './photoPicker'
@@ -26,7 +27,7 @@ export function createNativeAdapters(): PlatformAdapters {
   return {
     appLifecycle,
     backupServer: createBackupServer(process.env.EXPO_PUBLIC_API_URL, __DEV__),
-    BoundaryMap: null,
+    BoundaryMap: getNativeBoundaryMap(),
     clock: systemClock,
     createId: randomUUID,
     databaseFile,

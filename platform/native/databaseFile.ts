@@ -1,11 +1,4 @@
-import { File } from 'expo-file-system'
-import {
-  type SQLiteDatabase,
-  type SQLiteStatement,
-  defaultDatabaseDirectory,
-  deleteDatabaseAsync,
-  openDatabaseAsync,
-} from 'expo-sqlite'
+import { type SQLiteDatabase, type SQLiteStatement, openDatabaseAsync } from 'expo-sqlite'
 
 import type { DatabaseFile, SqliteConnection } from '../DatabaseFile'
 
@@ -34,12 +27,4 @@ export const databaseFile: DatabaseFile = {
   // The background task opens and closes its own connection, which must not be the app's.
   open: async () =>
     createConnection(await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true })),
-
-  async remove() {
-    await deleteDatabaseAsync(DATABASE_NAME)
-    for (const suffix of ['-wal', '-shm']) {
-      const journalFile = new File(`file://${defaultDatabaseDirectory}`, DATABASE_NAME + suffix)
-      if (journalFile.exists) journalFile.delete()
-    }
-  },
 }

@@ -1,4 +1,4 @@
-import { deleteAllRows, recreateDatabaseFile } from '@/db/erase'
+import { eraseLedger } from '@/db/erase'
 import { type Ledger, runTransaction } from '@/db/ledger'
 import { listRecords } from '@/db/records'
 import { getSettings, saveDeviceSettings } from '@/db/settings'
@@ -43,12 +43,10 @@ export function isLedgerOfAnotherAccount(ledger: Ledger, session: Session): bool
 }
 
 async function erasePhone({ ledger, adapters }: AccountContext): Promise<void> {
-  // The rows go first. That returns the app to onboarding, where no screen reads the database.
-  deleteAllRows(ledger)
+  eraseLedger(ledger)
   adapters.fileStore.deleteAll()
   await adapters.tokenStore.deleteToken()
   await adapters.notifier.cancelAll()
-  await recreateDatabaseFile(ledger)
 }
 
 /** Signs in. The next backup merges the phone's records with the account's. */

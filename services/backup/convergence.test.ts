@@ -145,7 +145,7 @@ it(
         expectNoWriteLost(world.writes, Object.values(restoredRecords).flat())
 
         backend.requests.length = 0
-        for (const { ledger } of [...phones, thirdPhone]) await ledger.databaseFile.remove()
+        for (const { ledger } of [...phones, thirdPhone]) ledger.databaseFile.remove()
       },
     )
     await fc.assert(property, { seed: 1, numRuns: SCHEDULE_COUNT })

@@ -37,9 +37,8 @@ function classifyFailure({ status }: RequestError): 'busy' | 'refused' | null {
 
 function storeUploadResult(ledger: Ledger, batch: QueuedChange[], result: UploadResult): void {
   const acceptedIds = new Set(result.acceptedIds)
-  const rejectedIds = new Set(result.rejected.map(({ recordId }) => recordId))
-  const isAccepted = ({ change }: QueuedChange): boolean =>
-    acceptedIds.has(change.recordId) && !rejectedIds.has(change.recordId)
+
+  const isAccepted = ({ change }: QueuedChange): boolean => acceptedIds.has(change.recordId)
   runTransaction(ledger, () => {
     acknowledgeChanges(ledger, batch.filter(isAccepted))
     recordFailedAttempt(
