@@ -56,7 +56,7 @@ module.exports = defineConfig([
   expoConfig,
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
     rules: {
       // TypeScript checks these, and they parse every imported package.
       'import/namespace': 'off',
@@ -65,8 +65,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

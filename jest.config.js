@@ -44,7 +44,8 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
-      testMatch: ['<rootDir>/**/*.test.ts', '!<rootDir>/platform/native/**'],
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/platform/native/'],
     },
     createPhoneProject('android', [
       '<rootDir>/**/*.test.tsx',

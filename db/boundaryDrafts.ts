@@ -43,7 +43,8 @@ export function saveBoundaryDraft(ledger: Ledger, fieldId: string, draft: Bounda
 
 /** Notifies the listeners, so that screens withdraw their notice about the draft. */
 export function deleteBoundaryDraft(ledger: Ledger, fieldId: string): void {
-  runTransaction(ledger, () => {
+  runTransaction(ledger, (commit) => {
+    commit.recordTypes.add('field')
     ledger.database
       .delete(deviceSettings)
       .where(eq(deviceSettings.key, KEY_PREFIX + fieldId))

@@ -19,7 +19,7 @@ export interface LocalWrite {
 
 /** Describes one committed transaction. */
 export interface LedgerCommit {
-  /** Empty when the transaction changed only data that stays on this phone. */
+  /** The types whose queries must run again. Empty for device settings and the sync queue. */
   recordTypes: Set<RecordType>
   /** Whether the transaction added to the sync queue. */
   hasQueuedChanges: boolean

@@ -1,9 +1,9 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { string } from 'yup'
 
 import { SIGN_IN_CODE_LENGTH, type Session } from '@/domain/backupProtocol'
 import { normalizeDigits } from '@/domain/digits'
+import { isEmailAddress } from '@/domain/email'
 import {
   isLedgerOfAnotherAccount,
   removeLedgerFromPhone,
@@ -36,7 +36,6 @@ const ERRORS_BY_STATUS: Record<string, SignInError | undefined> = {
   401: 'invalid_code',
   429: 'too_many',
 }
-const EMAIL_RULE = string().required().email()
 
 export function useSignIn(onSignedIn: () => void): SignIn {
   const { t } = useTranslation()
@@ -70,7 +69,7 @@ export function useSignIn(onSignedIn: () => void): SignIn {
 
     sendCode(emailText) {
       const email = normalizeDigits(emailText).trim().toLowerCase()
-      if (!EMAIL_RULE.isValidSync(email)) return setError('invalid_email')
+      if (!isEmailAddress(email)) return setError('invalid_email')
       runStep(async () => {
         await requestSignInCode(context, email)
         setCodeEmail(email)

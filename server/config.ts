@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs'
 import { createSecureContext } from 'node:tls'
 
-import { isEmailAddress } from './auth/email'
 import { isAddressRange, isLoopbackHost } from './hosts'
+import { isEmailAddress } from '../domain/email'
 
 const MIN_AUTH_SECRET_LENGTH = 32
 

@@ -67,8 +67,8 @@ export function parseAlternatives(
     transcript,
     drafts: parseTranscript(transcript, context),
   }))
-  return (
-    candidates.find(({ drafts }) => drafts.some((draft) => draft.amountPaise !== null)) ??
-    candidates[0]
-  )
+  // With a rate, a blank amount is deliberate: the sentence also names a deduction or another total.
+  const hasFigure = (draft: EntryDraft): boolean =>
+    draft.amountPaise !== null || draft.unitPricePaise !== null
+  return candidates.find(({ drafts }) => drafts.some(hasFigure)) ?? candidates[0]
 }

@@ -9,7 +9,7 @@ import type { Mailer } from '../Mailer'
 import type { Store } from '../Store'
 import { activateCode, attemptCode, cancelReservation, reserveCode } from './codeRules'
 import { generateCode, generateToken, hashCode, hashToken } from './credentials'
-import { isEmailAddress } from './email'
+import { isEmailAddress } from '../../domain/email'
 
 const ROUTE_CONFIG = { rateLimit: { max: 600, timeWindow: '1 minute' } }
 

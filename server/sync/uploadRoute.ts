@@ -9,11 +9,12 @@ import {
 import { createUnauthorizedError, getSession } from '../auth/sessions'
 import type { Store } from '../Store'
 import { prepareBatch } from './prepareBatch'
+import { isUuid } from '../../domain/valueChecks'
 
 /** String formats of the schema below. A validation error quotes the format's name. */
 export const CHANGE_FORMATS = {
   snake_case: /^[a-z][a-z\d_]*$/,
-  'lower-case-uuid': /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/,
+  'lower-case-uuid': isUuid,
   // The round trip also refuses a date such as 30 February, which `Date` moves into March.
   'iso-8601-utc-with-milliseconds': (text: string): boolean => new Date(text).toJSON() === text,
 }
