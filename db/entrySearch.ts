@@ -46,7 +46,7 @@ function buildSearchCondition(term: SearchTerm): SQL | undefined {
     inArray(entries.counterpartyId, term.counterpartyIds),
     inArray(entries.handledBySharecropperId, term.sharecropperIds),
     term.amountPaise === null ? undefined : eq(entries.amountPaise, term.amountPaise),
-    sql`replace(${entries.note}, ${NUKTA}, '') glob ${buildSearchGlob(term.text)}`,
+    sql`(${entries.note} != '' and replace(${entries.note}, ${NUKTA}, '') glob ${buildSearchGlob(term.text)})`,
   )
 }
 

@@ -1,45 +1,52 @@
 // The write path of records that come from the server or a backup file. They keep their timestamps.
-import { type SQL, getTableColumns, sql } from 'drizzle-orm'
+import { type Column, getTableColumns, getTableName } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 
 import type { IncomingRecord } from '@/domain/changes'
 import { splitIntoChunks } from '@/domain/lists'
 import { RECORD_TYPES } from '@/domain/recordChecks'
-import type { RecordType, SyncedRecord } from '@/domain/records'
+import type { RecordType } from '@/domain/records'
+import type { SqlValue } from '@/platform/DatabaseFile'
 
 import { type Ledger, runTransaction } from './ledger'
 import { RECORD_TABLES, type RecordTable } from './schema'
-import { MAX_ROWS_PER_STATEMENT, dequeueRecords, enqueueRecords } from './syncQueue'
+import { dequeueRecords, enqueueRecords } from './syncQueue'
 
 type RecordSource = 'server' | 'file'
 
-/** Returns the records that won. Columns that `records` lack, the local file names, are kept. */
+/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
+const MAX_ROWS_PER_STATEMENT = 500
+/** On a tie the server's copy wins everywhere, so that all phones converge on it. */
+const WINNING_COMPARISONS = { server: '>=', file: '>' }
+
+/**
+ * Returns the ids of the records that won. Columns that `records` lack, the local file names, are
+ * kept. The SQL is written out because drizzle's builder costs more per value than SQLite does.
+ */
 function upsertRecords(
   ledger: Ledger,
   recordType: RecordType,
-  records: SyncedRecord[],
+  records: IncomingRecord['record'][],
   source: RecordSource,
-): Pick<SyncedRecord, 'id' | 'deleted'>[] {
+): string[] {
   const table: RecordTable = RECORD_TABLES[recordType]
-  const incomingColumns = Object.keys(records[0]).map((key): [string, SQL] => [
-    key,
-    sql`excluded.${sql.identifier(toSnakeCase(key))}`,
-  ])
-  // On a tie the server's copy wins everywhere, so that all phones converge on it.
-  const isWinner =
-    source === 'server'
-      ? sql`excluded.updated_at >= ${table.updatedAt}`
-      : sql`excluded.updated_at > ${table.updatedAt}`
-  return ledger.database
-    .insert(table)
-    .values(records as RecordTable['$inferInsert'][])
-    .onConflictDoUpdate({
-      target: table.id,
-      set: Object.fromEntries(incomingColumns),
-      setWhere: isWinner,
-    })
-    .returning({ id: table.id, deleted: table.deleted })
-    .all()
+  const columns = Object.entries<Column>(getTableColumns(table)).filter(
+    ([key]) => key in records[0],
+  )
+  const names = columns.map(([key]) => toSnakeCase(key))
+  const rowPlaceholders = `(${names.map(() => '?').join()})`
+  const statement = `
+    insert into ${getTableName(table)} as stored (${names.join()})
+    values ${records.map(() => rowPlaceholders).join()}
+    on conflict (id) do update set ${names.map((name) => `${name} = excluded.${name}`).join()}
+    where excluded.updated_at ${WINNING_COMPARISONS[source]} stored.updated_at
+    returning id`
+  const values = records.flatMap((record) =>
+    columns.map(([key, column]) =>
+      record[key] === null ? null : column.mapToDriverValue(record[key]),
+    ),
+  )
+  return ledger.connection.queryArrays(statement, values as SqlValue[]).map(([id]) => String(id))
 }
 
 /**
@@ -58,11 +65,11 @@ export function mergeIncomingRecords(
         .filter((item) => item.recordType === recordType)
         .map((item) => item.record)
       for (const chunk of splitIntoChunks(records, MAX_ROWS_PER_STATEMENT)) {
-        const storedRecords = upsertRecords(ledger, recordType, chunk, source)
-        if (source === 'server') dequeueRecords(ledger, recordType, storedRecords)
-        else enqueueRecords(ledger, recordType, storedRecords)
-        if (storedRecords.length > 0) commit.recordTypes.add(recordType)
-        storedCount += storedRecords.length
+        const storedIds = upsertRecords(ledger, recordType, chunk, source)
+        if (source === 'server') dequeueRecords(ledger, recordType, storedIds)
+        else enqueueRecords(ledger, recordType, storedIds)
+        if (storedIds.length > 0) commit.recordTypes.add(recordType)
+        storedCount += storedIds.length
       }
     }
     return storedCount

@@ -72,7 +72,7 @@ function writeRecord<Type extends RecordType>(
       .values(record)
       .onConflictDoUpdate({ target: table.id, set: record })
       .run()
-    enqueueRecords(ledger, recordType, [record])
+    enqueueRecords(ledger, recordType, [record.id])
     commit.recordTypes.add(recordType)
     commit.localWrites.push({ recordType, recordId: record.id, previous })
   })

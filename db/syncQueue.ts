@@ -2,14 +2,10 @@ import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm'
 
 import type { Change } from '@/domain/backupProtocol'
 import { buildChange } from '@/domain/changes'
-import { splitIntoChunks } from '@/domain/lists'
-import type { RecordType, SyncedRecord } from '@/domain/records'
+import type { RecordType } from '@/domain/records'
 
 import { type Ledger, runTransaction } from './ledger'
 import { type QueueFailureReason, RECORD_TABLES, type RecordTable, syncQueue } from './schema'
-
-/** Keeps a multi-row statement far below SQLite's limit of 32,766 parameters. */
-export const MAX_ROWS_PER_STATEMENT = 500
 
 export interface QueuedChange {
   sequence: number
@@ -28,37 +24,27 @@ export interface QueueCount {
 export function enqueueRecords(
   ledger: Ledger,
   recordType: RecordType,
-  records: readonly Pick<SyncedRecord, 'id' | 'deleted'>[],
+  recordIds: readonly string[],
 ): void {
   const queuedAt = ledger.clock.getNow().toISOString()
   runTransaction(ledger, (commit) => {
-    for (const chunk of splitIntoChunks(records, MAX_ROWS_PER_STATEMENT)) {
-      const rows = chunk.map(({ id, deleted }) => ({
-        recordType,
-        recordId: id,
-        op: deleted ? ('delete' as const) : ('upsert' as const),
-        queuedAt,
-        attemptCount: 0,
-      }))
-      ledger.database
-        .insert(syncQueue)
-        .values(rows)
-        .onConflictDoUpdate({
-          target: [syncQueue.recordType, syncQueue.recordId],
-          set: { op: sql`excluded.op`, attemptCount: 0, failureReason: null },
-        })
-        .run()
-      commit.hasQueuedChanges = true
-    }
+    // The ids travel as one JSON parameter, so there can be any number of them.
+    ledger.database.run(sql`
+      insert into ${syncQueue} (record_type, record_id, op, queued_at, attempt_count)
+      select ${recordType}, id, iif(deleted, 'delete', 'upsert'), ${queuedAt}, 0
+      from ${RECORD_TABLES[recordType]}
+      where id in (select ids.value from json_each(${JSON.stringify(recordIds)}) as ids)
+      on conflict (record_type, record_id)
+      do update set op = excluded.op, attempt_count = 0, failure_reason = null`)
+    commit.hasQueuedChanges ||= recordIds.length > 0
   })
 }
 
 export function dequeueRecords(
   ledger: Ledger,
   recordType: RecordType,
-  records: readonly Pick<SyncedRecord, 'id'>[],
+  recordIds: readonly string[],
 ): void {
-  const recordIds = records.map(({ id }) => id)
   ledger.database
     .delete(syncQueue)
     .where(and(eq(syncQueue.recordType, recordType), inArray(syncQueue.recordId, recordIds)))

@@ -8,7 +8,7 @@ import { type Check, isObject, isTimestamp, isUuid } from './valueChecks'
 export interface IncomingRecord {
   recordType: RecordType
   /** Has every property of its type except those that stay on a phone. */
-  record: SyncedRecord
+  record: SyncedRecord & Record<string, unknown>
 }
 
 /** Copies only the properties listed in RECORD_CHECKS, so a local file name cannot leave. */
@@ -37,7 +37,7 @@ export function parseChange(change: unknown): IncomingRecord | null {
   if (!isUuid(recordId) || !isTimestamp(updatedAt) || !isObject(payload)) return null
   if (recordType === 'setting' && !isSettingValid(recordId, payload.value)) return null
 
-  const record: SyncedRecord & Record<string, unknown> = {
+  const record: IncomingRecord['record'] = {
     id: recordId,
     updatedAt,
     deleted: op === 'delete',

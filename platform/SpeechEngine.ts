@@ -21,6 +21,8 @@ export interface SpeechRequest {
   language: SpeechLanguage
   /** Words that the recognizer should prefer. */
   hints: string[]
+  /** Called once the microphone is open. Anything said earlier is not heard. */
+  onListening: () => void
   onTranscript: (interimTranscript: string) => void
 }
 

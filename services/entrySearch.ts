@@ -26,15 +26,23 @@ function resolveSearchTerms(ledger: Ledger, query: string): SearchTerm[] {
   if (words.length === 0) return []
 
   const crops = listCrops(ledger)
+  const cropNames = [...new Set(crops.map((crop) => crop.cropName))]
+  const fieldNames = [...new Set(crops.map((crop) => crop.fieldName))]
   const counterparties = listCounterparties(ledger)
   const sharecroppers = listSharecroppers(ledger)
   return words.map((word) => {
     const isMatch = (...names: string[]): boolean => foldSearchText(names.join(' ')).includes(word)
+    const matchingCropNames = cropNames.filter((name) => isMatch(...listCropNames(name)))
+    const matchingFieldNames = fieldNames.filter((name) => isMatch(name))
     return {
       text: word,
       amountPaise: parseRupees(word),
       cropSeasonIds: crops
-        .filter((crop) => isMatch(crop.fieldName, ...listCropNames(crop.cropName)))
+        .filter(
+          (crop) =>
+            matchingCropNames.includes(crop.cropName) ||
+            matchingFieldNames.includes(crop.fieldName),
+        )
         .map(({ id }) => id),
       categories: CATEGORIES.filter((category) =>
         isMatch(...LANGUAGES.map((lng) => i18n.t(`terms.category.${category}`, { lng }))),

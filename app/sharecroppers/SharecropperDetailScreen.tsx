@@ -97,12 +97,14 @@ export function SharecropperDetailScreen({
         />
       </TileGrid>
       <SectionHeader title={t('sharecroppers.advancesHeading')} />
-      <Button
-        variant="secondary"
-        icon="mic"
-        label={t('sharecroppers.speakAdvance')}
-        onPress={() => navigation.navigate('VoiceEntry', { sharecropperId })}
-      />
+      {isActive && (
+        <Button
+          variant="secondary"
+          icon="mic"
+          label={t('sharecroppers.speakAdvance')}
+          onPress={() => navigation.navigate('VoiceEntry', { sharecropperId })}
+        />
+      )}
       {advances.length === 0 && (
         <AlertRow severity="info" icon="wallet" message={t('sharecroppers.noAdvances')} />
       )}

@@ -107,7 +107,7 @@ describe('the account', () => {
 
 describe('settling', () => {
   const queryEditingControls = () =>
-    screen.queryAllByRole('button', { name: /^(Edit account|Advance|Today, .*)$/ })
+    screen.queryAllByRole('button', { name: /^(Edit account|Advance|Speak an advance|Today, .*)$/ })
 
   it('makes the account read-only', async () => {
     await tapControls('Settle', 'Paid in full: settle')
@@ -118,7 +118,7 @@ describe('settling', () => {
   it('is reversed by reopening', async () => {
     await tapControls('Settle', 'Paid in full: settle', 'Reopen the account', 'Reopen the account')
 
-    expect(queryEditingControls()).toHaveLength(3)
+    expect(queryEditingControls()).toHaveLength(4)
   })
 
   it("can open next season's account with the unpaid balance", async () => {

@@ -58,6 +58,7 @@ export function CounterpartyField({ form, path, values, choices }: EntryFieldPro
         control={form.control}
         name={`${path}.counterpartyName`}
         label={t(values.type === 'sale' ? 'entry.buyerName' : 'entry.shopName')}
+        hint={t('entry.creditHint')}
         autoCapitalize="words"
       />
       {suggestions.length > 0 && (

@@ -35,10 +35,22 @@ export function ListeningStep({
   const { t } = useTranslation()
   const { speechEngine } = useAdapters()
   const [transcript, setTranscript] = useState('')
+  const [isListening, setIsListening] = useState(false)
   const sessionRef = useRef<SpeechSession>(null)
 
+  // An invitation to speak before the microphone is open would cut off the start of the amount.
+  function announceListening(): void {
+    setIsListening(true)
+    playHaptic('listening')
+  }
+
   const startSession = useEffectEvent(() =>
-    speechEngine.startSession({ language, hints, onTranscript: setTranscript }),
+    speechEngine.startSession({
+      language,
+      hints,
+      onListening: announceListening,
+      onTranscript: setTranscript,
+    }),
   )
   const handleResult = useEffectEvent((result: SpeechResult) => {
     if (result.status === 'cancelled') return
@@ -48,7 +60,6 @@ export function ListeningStep({
   })
 
   useEffect(() => {
-    playHaptic('listening')
     const session = startSession()
     sessionRef.current = session
     void session.result.then((result) => handleResult(result))
@@ -71,9 +82,9 @@ export function ListeningStep({
       }
     >
       <View style={styles.content}>
-        <PulsingMicrophone />
+        <PulsingMicrophone isListening={isListening} />
         <AppText variant="sectionTitle" color={COLORS.brandDark} isCentered>
-          {t('voice.listening')}
+          {t(isListening ? 'voice.listening' : 'common.working')}
         </AppText>
         {transcript === '' ? (
           <AppText color={COLORS.caption} isCentered>

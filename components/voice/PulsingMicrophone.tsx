@@ -16,17 +16,18 @@ const MICROPHONE_SIZE = 120
 const MAX_HALO_SCALE = 1.55
 
 /** Reanimated skips the pulse when the phone asks for reduced motion. */
-export function PulsingMicrophone(): ReactNode {
+export function PulsingMicrophone({ isListening }: { isListening: boolean }): ReactNode {
   const haloScale = useSharedValue(1.15)
   const haloStyle = useAnimatedStyle(() => ({ transform: [{ scale: haloScale.get() }] }))
 
   useEffect(() => {
+    if (!isListening) return
     haloScale.set(withRepeat(withTiming(MAX_HALO_SCALE, { duration: 800 }), -1, true))
     return () => cancelAnimation(haloScale)
-  }, [haloScale])
+  }, [haloScale, isListening])
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, !isListening && styles.waiting]}>
       <Animated.View style={[styles.circle, styles.halo, haloStyle]} />
       <View style={styles.circle}>
         <GradientFill gradient="button" borderRadius={MICROPHONE_SIZE / 2} />
@@ -49,5 +50,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  waiting: { opacity: 0.4 },
   halo: { position: 'absolute', backgroundColor: COLORS.mintEdge },
 })

@@ -65,6 +65,7 @@ export function createFakeSpeechEngine(device: FakeDevice): FakeSpeechEngine {
         ? scriptedResults.shift()
         : { status: 'failed', failure: 'permission_denied' }
       if (immediateResult) endSession(session, immediateResult)
+      else request.onListening()
 
       return {
         result,

@@ -1,6 +1,6 @@
 // The expected figures are added up in the comments, from sampleData.ts and without the app's code.
 import { listCreditBalances } from '@/services/credit'
-import { getHomeSummary } from '@/services/cropProfits'
+import { getCropProfit, getHomeSummary } from '@/services/cropProfits'
 import { listSharecropperBalances } from '@/services/sharecroppers/accounts'
 import { openTestLedger } from '@/test/ledger'
 
@@ -18,7 +18,7 @@ beforeAll(async () => {
 
 it('gives the profit of each crop', () => {
   expect(
-    yearSummary.cropProfits.map(({ crop, profit }) => [crop.cropName, profit.netPaise]),
+    yearSummary.crops.map(({ id, cropName }) => [cropName, getCropProfit(ledger, id).netPaise]),
   ).toEqual([
     // 2,11,500 + 1,53,500 − 1,00,800 − 12/20 of the 7,500 power bill
     ['cotton', 2_59_700_00],

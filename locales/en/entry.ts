@@ -45,4 +45,5 @@ export const entry = {
   sharecropperQuestion: 'Which share-cropper?',
   sharecropperRequired: 'Choose the share-cropper.',
   noSharecroppers: "An advance needs a share-cropper's account. Add the share-cropper first.",
+  creditHint: 'To pay off old credit, open Credit on Home instead.',
 }

@@ -46,4 +46,5 @@ export const entry: typeof english = {
   sharecropperQuestion: 'કયા ભાગિયા?',
   sharecropperRequired: 'ભાગિયા પસંદ કરો.',
   noSharecroppers: 'ઉપાડ ભાગિયાના ખાતે લખાય. પહેલાં ભાગિયા ઉમેરો.',
+  creditHint: 'જૂનું ઉધાર ચૂકવ્યું હોય તો તે “ઉધાર” પાનામાં લખો.',
 }

@@ -46,4 +46,5 @@ export const entry: typeof english = {
   sharecropperQuestion: 'कौन से बटाईदार?',
   sharecropperRequired: 'बटाईदार चुनें।',
   noSharecroppers: 'एडवांस बटाईदार के खाते में लिखा जाता है। पहले बटाईदार जोड़ें।',
+  creditHint: 'पुराना उधार चुकाया हो तो उसे “उधार” पन्ने में लिखें।',
 }

@@ -3,6 +3,8 @@ import {
   type ExpoSpeechRecognitionOptions,
 } from 'expo-speech-recognition'
 
+import type { SpeechRequest } from '../SpeechEngine'
+
 /** Android may ignore its silence settings, so listening is stopped after this long. */
 const LISTENING_TIMEOUT_MS = 30_000
 /** Android's stop() emits nothing itself; a slow link needs time for the final result. */
@@ -25,7 +27,7 @@ export interface SpeechAttempt {
 /** Runs the native recognizer once and reduces its events to one result. */
 export function startSpeechAttempt(
   options: ExpoSpeechRecognitionOptions,
-  onTranscript: (interimTranscript: string) => void,
+  { onListening, onTranscript }: Pick<SpeechRequest, 'onListening' | 'onTranscript'>,
 ): SpeechAttempt {
   let finalizedText = ''
   let alternatives: string[] = []
@@ -62,6 +64,7 @@ export function startSpeechAttempt(
   }
 
   const subscriptions = [
+    Recognizer.addListener('start', () => onListening()),
     Recognizer.addListener('result', ({ results, isFinal }) => {
       const transcripts = results.map(({ transcript }) => transcript.trim()).filter(Boolean)
       if (transcripts.length === 0) return

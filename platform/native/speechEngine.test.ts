@@ -43,8 +43,13 @@ const buildResult = (isFinal, ...transcripts) => [
   { isFinal, results: transcripts.map((transcript) => ({ transcript })) },
 ]
 
-async function startSession(language = 'gu') {
-  const session = engine.startSession({ language, hints: ['કપાસ'], onTranscript: () => {} })
+async function startSession(language = 'gu', onListening = () => {}) {
+  const session = engine.startSession({
+    language,
+    hints: ['કપાસ'],
+    onListening,
+    onTranscript: () => {},
+  })
   await jest.advanceTimersByTimeAsync(0)
   return session
 }
@@ -158,6 +163,16 @@ it.each([
   await emitEvents(buildError(error), END)
 
   expect(await session.result).toEqual({ status: 'failed', failure })
+})
+
+it('reports listening only when the recognizer is ready', async () => {
+  const onListening = jest.fn()
+  await startSession('gu', onListening)
+  expect(onListening).not.toHaveBeenCalled()
+
+  await emitEvents(['start'])
+
+  expect(onListening).toHaveBeenCalledTimes(1)
 })
 
 it('does not return a sentence that an error cut short', async () => {

@@ -78,7 +78,7 @@ async function recognizeSpeech(
   let failure: SpeechFailure = 'no_speech'
   for (const mode of await listRecognizerModes(request, isOnline)) {
     if (session.isStopped || session.isCancelled) break
-    session.attempt = startSpeechAttempt({ ...options, ...mode }, request.onTranscript)
+    session.attempt = startSpeechAttempt({ ...options, ...mode }, request)
     const { alternatives, errorCode } = await session.attempt.result
     failure =
       errorCode === null ? 'no_speech' : (FAILURES_BY_ERROR_CODE[errorCode] ?? 'interrupted')

@@ -61,9 +61,10 @@ export function startSession(
     await adapters.tokenStore.saveToken(token)
     runTransaction(ledger, () => {
       if (getSettings(ledger).userId !== userId) {
-        RECORD_TYPES.forEach((recordType) =>
-          enqueueRecords(ledger, recordType, listRecords(ledger, recordType)),
-        )
+        for (const recordType of RECORD_TYPES) {
+          const recordIds = listRecords(ledger, recordType).map(({ id }) => id)
+          enqueueRecords(ledger, recordType, recordIds)
+        }
         saveDeviceSettings(ledger, {
           pullCursor: null,
           isRestorePending: true,

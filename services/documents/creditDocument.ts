@@ -9,7 +9,7 @@ import { html } from './html'
 import {
   type DocumentContext,
   type PrintableDocument,
-  TABLE_DATE_PATTERN,
+  formatTableDate,
   createDocumentContext,
   renderPage,
   renderTable,
@@ -47,7 +47,7 @@ export function buildCreditDocument(
       })),
     ],
     account.lines.map((line) => [
-      formatter.formatDate(line.record.date, TABLE_DATE_PATTERN),
+      formatTableDate(line.record.date),
       describeLine(context, line),
       formatRupees(line.record.amountPaise),
       ...formatBalanceCells(line.balancePaise),

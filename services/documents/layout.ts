@@ -16,8 +16,6 @@ import { type Html, type HtmlContent, html } from './html'
 /** iOS does not repeat a table's header, so a long list is cut into tables shorter than a page. */
 const MAX_TABLE_ROWS = 30
 
-export const TABLE_DATE_PATTERN = 'dd-MM-yyyy'
-
 export interface DocumentContext {
   language: Language
   t: TFunction
@@ -71,6 +69,11 @@ export function renderPage(
         ${body}
       </body>
     </html>`.markup
+}
+
+/** Gives DD-MM-YYYY, which keeps a date column narrow. */
+export function formatTableDate(date: LocalDate): string {
+  return date.split('-').reverse().join('-')
 }
 
 export function renderTable(

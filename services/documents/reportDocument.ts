@@ -9,7 +9,7 @@ import { type HtmlContent, html } from './html'
 import {
   type DocumentContext,
   type PrintableDocument,
-  TABLE_DATE_PATTERN,
+  formatTableDate,
   createDocumentContext,
   renderPage,
   renderTable,
@@ -34,7 +34,7 @@ function renderEntries(
   const rows = listEntries(ledger, report.filter)
     .reverse()
     .map((entry) => [
-      formatter.formatDate(entry.date, TABLE_DATE_PATTERN),
+      formatTableDate(entry.date),
       cropTexts.get(entry.cropSeasonId) ?? '',
       joinFacts(
         t(`terms.category.${entry.category}`),

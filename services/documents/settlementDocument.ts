@@ -10,7 +10,7 @@ import { type HtmlContent, html } from './html'
 import {
   type DocumentContext,
   type PrintableDocument,
-  TABLE_DATE_PATTERN,
+  formatTableDate,
   createDocumentContext,
   renderPage,
   renderSignatures,
@@ -56,11 +56,7 @@ function renderDatedList(
       { heading: t('documents.details') },
       { heading: t('common.amount'), isNumber: true, widthPercent: 20 },
     ],
-    items.map((item) => [
-      formatter.formatDate(item.date, TABLE_DATE_PATTERN),
-      item.details,
-      formatRupees(item.amountPaise),
-    ]),
+    items.map((item) => [formatTableDate(item.date), item.details, formatRupees(item.amountPaise)]),
     [t('common.total'), '', formatRupees(sumPaise(items))],
   )
   return html`<h2>${heading}</h2>
