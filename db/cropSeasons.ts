@@ -25,18 +25,19 @@ export function buildCropVisibleCondition(ledger: Ledger): SQL | undefined {
 
 /** Lists every visible crop of the farm in the order in which the crops were added. */
 export function listCrops(ledger: Ledger): FieldCrop[] {
-  const { name, surveyNumber, archived, areaM2, manualAreaM2 } = fields
-  const rows = ledger.database
-    .select({
-      cropSeason: cropSeasons,
-      field: { name, surveyNumber, archived, areaM2, manualAreaM2 },
-    })
-    .from(cropSeasons)
-    .leftJoin(fields, eq(fields.id, cropSeasons.fieldId))
-    .where(buildCropVisibleCondition(ledger))
-    .orderBy(sql`${cropSeasons}.rowid`)
-    .all()
-  return buildFieldCrops(rows)
+  const { id, name, surveyNumber, archived, areaM2, manualAreaM2 } = fields
+  return buildFieldCrops(
+    ledger.database
+      .select()
+      .from(cropSeasons)
+      .where(buildCropVisibleCondition(ledger))
+      .orderBy(sql`rowid`)
+      .all(),
+    ledger.database
+      .select({ id, name, surveyNumber, archived, areaM2, manualAreaM2 })
+      .from(fields)
+      .all(),
+  )
 }
 
 export function findCrop(ledger: Ledger, cropSeasonId: string): FieldCrop | null {

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, sql, sum } from 'drizzle-orm'
+import { and, eq, inArray, sql, sum } from 'drizzle-orm'
 
 import type { EntrySum } from '@/domain/profit'
 import type { Entry } from '@/domain/records'
@@ -7,12 +7,8 @@ import type { Ledger } from './ledger'
 import { getRecord } from './records'
 import { entries } from './schema'
 
-export interface CountedEntrySum extends EntrySum {
-  entryCount: number
-}
-
 /** The query behind every profit and settlement figure. Deleted entries are excluded. */
-export function sumEntries(ledger: Ledger, cropSeasonIds: readonly string[]): CountedEntrySum[] {
+export function sumEntries(ledger: Ledger, cropSeasonIds: readonly string[]): EntrySum[] {
   const { cropSeasonId, category, type, handledBySharecropperId } = entries
   return ledger.database
     .select({
@@ -21,7 +17,6 @@ export function sumEntries(ledger: Ledger, cropSeasonIds: readonly string[]): Co
       type,
       handledBySharecropperId,
       amountPaise: sum(entries.amountPaise).mapWith(Number),
-      entryCount: count(),
     })
     .from(entries)
     .where(and(inArray(cropSeasonId, cropSeasonIds), eq(entries.deleted, false)))

@@ -37,6 +37,8 @@ export interface MonthlyEntrySum extends Pick<
 }
 
 const NUKTA = '\u093c'
+// A literal rather than a parameter, so that SQLite can use the partial index on the date.
+const isLive = sql`${entries.deleted} = 0`
 const entryMonth = sql<LocalMonth>`substr(${entries.date}, 1, 7)`
 
 function buildSearchCondition(term: SearchTerm): SQL | undefined {
@@ -59,7 +61,7 @@ function buildFilterCondition({
   searchTerms = [],
 }: EntryFilter): SQL | undefined {
   return and(
-    eq(entries.deleted, false),
+    isLive,
     cropSeasonIds ? inArray(entries.cropSeasonId, cropSeasonIds) : undefined,
     type ? eq(entries.type, type) : undefined,
     categories ? inArray(entries.category, categories) : undefined,
@@ -105,11 +107,11 @@ export function sumEntriesByMonth(ledger: Ledger, filter: EntryFilter): MonthlyE
 
 /** Lists the months that have an entry, latest first. */
 export function listEntryMonths(ledger: Ledger): LocalMonth[] {
-  return ledger.database
-    .selectDistinct({ month: entryMonth })
+  const rows = ledger.database
+    .selectDistinct({ date: entries.date })
     .from(entries)
-    .where(eq(entries.deleted, false))
-    .orderBy(desc(entryMonth))
+    .where(isLive)
+    .orderBy(desc(entries.date))
     .all()
-    .map(({ month }) => month)
+  return [...new Set(rows.map(({ date }) => date.slice(0, 7)))]
 }

@@ -1,5 +1,5 @@
 // There are no foreign keys: a restore can deliver a child pages before its parent.
-import { isNotNull } from 'drizzle-orm'
+import { isNotNull, sql } from 'drizzle-orm'
 import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core'
 
 import type { AgreementTerms } from '@/domain/agreement'
@@ -83,12 +83,14 @@ export const entries = sqliteTable(
       table.handledBySharecropperId,
       table.amountPaise,
     ),
-    index('entries_by_date').on(table.date),
+    index('entries_by_date')
+      .on(table.date)
+      .where(sql`${table.deleted} = 0`),
     index('entries_by_handler')
       .on(table.handledBySharecropperId)
       .where(isNotNull(table.handledBySharecropperId)),
     index('entries_by_counterparty')
-      .on(table.counterpartyId)
+      .on(table.counterpartyId, table.deleted, table.type, table.amountPaise)
       .where(isNotNull(table.counterpartyId)),
     index('entries_by_split_group').on(table.splitGroupId).where(isNotNull(table.splitGroupId)),
   ],
@@ -193,7 +195,10 @@ export const syncQueue = sqliteTable(
     attemptCount: integer().notNull(),
     failureReason: text().$type<QueueFailureReason>(),
   },
-  (table) => [uniqueIndex('sync_queue_by_record').on(table.recordType, table.recordId)],
+  (table) => [
+    uniqueIndex('sync_queue_by_record').on(table.recordType, table.recordId),
+    index('sync_queue_by_status').on(table.recordType, table.failureReason),
+  ],
 )
 
 export const RECORD_TABLES = {

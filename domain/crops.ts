@@ -13,11 +13,10 @@ export interface FieldCrop extends CropSeason {
   sownAreaM2: number | null
 }
 
-export interface CropWithField {
-  cropSeason: CropSeason
-  /** Null while a restore has delivered the crop season but not yet its field. */
-  field: Pick<Field, 'name' | 'surveyNumber' | 'archived' | 'areaM2' | 'manualAreaM2'> | null
-}
+type FieldFacts = Pick<
+  Field,
+  'id' | 'name' | 'surveyNumber' | 'archived' | 'areaM2' | 'manualAreaM2'
+>
 
 type FieldSeason = Pick<CropSeason, 'fieldId' | 'year' | 'seasonName'>
 
@@ -25,14 +24,19 @@ function getFieldSeasonKey({ fieldId, year, seasonName }: FieldSeason): string {
   return `${fieldId}/${year}/${seasonName}`
 }
 
-export function buildFieldCrops(rows: readonly CropWithField[]): FieldCrop[] {
+export function buildFieldCrops(
+  cropSeasons: readonly CropSeason[],
+  fields: readonly FieldFacts[],
+): FieldCrop[] {
   const cropCounts = new Map<string, number>()
-  for (const { cropSeason } of rows) {
+  for (const cropSeason of cropSeasons) {
     const key = getFieldSeasonKey(cropSeason)
     cropCounts.set(key, (cropCounts.get(key) ?? 0) + 1)
   }
 
-  return rows.map(({ cropSeason, field }) => {
+  return cropSeasons.map((cropSeason) => {
+    // The field is missing while a restore has delivered the crop season before it.
+    const field = fields.find(({ id }) => id === cropSeason.fieldId)
     const isOnlyCrop = cropCounts.get(getFieldSeasonKey(cropSeason)) === 1
     return {
       ...cropSeason,

@@ -4,7 +4,13 @@ import type { Ledger } from '@/db/ledger'
 import { listSharecroppers } from '@/db/sharecroppers'
 import { type FieldCrop, isCropActive, isSameCropName } from '@/domain/crops'
 import type { LocalDate } from '@/domain/dates'
-import { type CategoryTotal, type Profit, calculateProfit, sumByCategory } from '@/domain/profit'
+import {
+  type CategoryTotal,
+  type EntrySum,
+  type Profit,
+  calculateProfit,
+  sumByCategory,
+} from '@/domain/profit'
 import {
   type CropPeriod,
   compareSeasons,
@@ -19,6 +25,7 @@ import { filterLinkedSharecroppers } from '@/domain/shareTerms'
 export interface ProfitSummary {
   profit: Profit
   crops: readonly FieldCrop[]
+  entrySums: EntrySum[]
   categoryTotals: CategoryTotal[]
   /** The net less the share-croppers' entitlements; null when no crop is shared. */
   ownerNetPaise: number | null
@@ -39,8 +46,15 @@ export interface CropSummary extends ProfitSummary {
   farmYearProfit: Profit | null
 }
 
-export function getCropProfit(ledger: Ledger, cropSeasonId: string): Profit {
-  return calculateProfit(sumEntries(ledger, [cropSeasonId]))
+/** Queries only for a crop outside `summary`, so Home pays for such a crop only when it is drawn. */
+export function getCropProfit(
+  ledger: Ledger,
+  summary: ProfitSummary,
+  cropSeasonId: string,
+): Profit {
+  const isSummed = summary.crops.some(({ id }) => id === cropSeasonId)
+  const entrySums = isSummed ? summary.entrySums : sumEntries(ledger, [cropSeasonId])
+  return calculateProfit(entrySums.filter((entrySum) => entrySum.cropSeasonId === cropSeasonId))
 }
 
 export function summarizeCrops(ledger: Ledger, crops: readonly FieldCrop[]): ProfitSummary {
@@ -54,6 +68,7 @@ export function summarizeCrops(ledger: Ledger, crops: readonly FieldCrop[]): Pro
     ownerNetPaise:
       sharecroppers.length === 0 ? null : calculateOwnerNetPaise(entrySums, sharecroppers),
     crops,
+    entrySums,
     categoryTotals: sumByCategory(entrySums),
   }
 }

@@ -36,7 +36,7 @@ export function HomeScreen(): ReactNode {
       <CropProfitRow
         key={crop.id}
         crop={crop}
-        period={summary.period}
+        summary={summary}
         onPress={() => navigation.navigate('CropDetail', { cropSeasonId: crop.id })}
         onSpeak={() => navigation.navigate('VoiceEntry', { cropSeasonId: crop.id })}
       />

@@ -13,27 +13,28 @@ import { COLORS, SPACING, TONES } from '@/constants/theme'
 import { COMPACT_FONT_SCALE } from '@/constants/typography'
 import type { FieldCrop } from '@/domain/crops'
 import { getOutcome } from '@/domain/profit'
-import { type CropPeriod, isSamePeriod } from '@/domain/seasons'
+import { isSamePeriod } from '@/domain/seasons'
 import { useFormatter } from '@/hooks/useFormatter'
 import { useLedgerQuery } from '@/hooks/useLedger'
 import { joinFacts } from '@/locales/formatter'
-import { getCropProfit } from '@/services/cropProfits'
+import { type HomeSummary, getCropProfit } from '@/services/cropProfits'
 
 interface CropProfitRowProps {
   crop: FieldCrop
-  /** The period that the screen shows. The row names the crop's season when it differs. */
-  period: CropPeriod
+  summary: HomeSummary
   onPress: () => void
   onSpeak: () => void
 }
 
-export function CropProfitRow({ crop, period, onPress, onSpeak }: CropProfitRowProps): ReactNode {
+export function CropProfitRow({ crop, summary, onPress, onSpeak }: CropProfitRowProps): ReactNode {
   const { t } = useTranslation()
   const { formatCropName, formatCropWithField, formatPeriod } = useFormatter()
-  // Queried by the row, so that a crop which is off the screen costs nothing.
-  const profit = useLedgerQuery((ledger) => getCropProfit(ledger, crop.id))
+  const profit = useLedgerQuery((ledger) => getCropProfit(ledger, summary, crop.id))
   const cropName = formatCropName(crop.cropName)
-  const caption = joinFacts(crop.fieldName, !isSamePeriod(crop, period) && formatPeriod(crop))
+  const caption = joinFacts(
+    crop.fieldName,
+    !isSamePeriod(crop, summary.period) && formatPeriod(crop),
+  )
   const net = describeSignedAmount(profit.netPaise)
   const outcomeText = t(`terms.outcome.${getOutcome(profit)}`)
 

@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/useToday'
 import type { ProfitSummary } from '@/services/cropProfits'
 
 interface ProfitCardProps {
-  summary: Omit<ProfitSummary, 'categoryTotals'>
+  summary: Pick<ProfitSummary, 'profit' | 'crops' | 'ownerNetPaise'>
   pill?: ReactNode
 }
 

@@ -69,9 +69,9 @@ CREATE TABLE `entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `entries_by_crop` ON `entries` (`crop_season_id`,`deleted`,`category`,`type`,`handled_by_sharecropper_id`,`amount_paise`);--> statement-breakpoint
-CREATE INDEX `entries_by_date` ON `entries` (`date`);--> statement-breakpoint
+CREATE INDEX `entries_by_date` ON `entries` (`date`) WHERE "entries"."deleted" = 0;--> statement-breakpoint
 CREATE INDEX `entries_by_handler` ON `entries` (`handled_by_sharecropper_id`) WHERE "entries"."handled_by_sharecropper_id" is not null;--> statement-breakpoint
-CREATE INDEX `entries_by_counterparty` ON `entries` (`counterparty_id`) WHERE "entries"."counterparty_id" is not null;--> statement-breakpoint
+CREATE INDEX `entries_by_counterparty` ON `entries` (`counterparty_id`,`deleted`,`type`,`amount_paise`) WHERE "entries"."counterparty_id" is not null;--> statement-breakpoint
 CREATE INDEX `entries_by_split_group` ON `entries` (`split_group_id`) WHERE "entries"."split_group_id" is not null;--> statement-breakpoint
 CREATE TABLE `farm_settings` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -147,4 +147,5 @@ CREATE TABLE `sync_queue` (
 	`failure_reason` text
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `sync_queue_by_record` ON `sync_queue` (`record_type`,`record_id`);
+CREATE UNIQUE INDEX `sync_queue_by_record` ON `sync_queue` (`record_type`,`record_id`);--> statement-breakpoint
+CREATE INDEX `sync_queue_by_status` ON `sync_queue` (`record_type`,`failure_reason`);

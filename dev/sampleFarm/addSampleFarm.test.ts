@@ -18,7 +18,10 @@ beforeAll(async () => {
 
 it('gives the profit of each crop', () => {
   expect(
-    yearSummary.crops.map(({ id, cropName }) => [cropName, getCropProfit(ledger, id).netPaise]),
+    yearSummary.crops.map(({ id, cropName }) => [
+      cropName,
+      getCropProfit(ledger, yearSummary, id).netPaise,
+    ]),
   ).toEqual([
     // 2,11,500 + 1,53,500 − 1,00,800 − 12/20 of the 7,500 power bill
     ['cotton', 2_59_700_00],

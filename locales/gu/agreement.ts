@@ -20,7 +20,7 @@ export const agreement: typeof english = {
   clause: {
     parties:
       'આ સમજૂતી ગામ {{village}} મુકામે {{owner}} (માલિક) અને {{sharecropper}} (ભાગિયા) વચ્ચે થઈ છે.',
-    crop: 'તેમાં ખેતર {{field}} માં {{season}} સીઝનનો {{crop}}નો પાક આવે છે.',
+    crop: 'તેમાં ખેતર {{field}} નો {{season}} સીઝનનો પાક “{{crop}}” સામેલ છે.',
     share: 'પાકના વેચાણમાંથી ભાગિયાને {{figure}} ({{words}}) મળશે.',
     percentWords: '{{words}} ટકા',
     allCosts: 'પાકનો બધો ખર્ચ',

@@ -20,7 +20,7 @@ export const agreement: typeof english = {
   clause: {
     parties:
       'यह सहमति गांव {{village}} में {{owner}} (खेत मालिक) और {{sharecropper}} (बटाईदार) के बीच हुई है।',
-    crop: 'इसमें खेत {{field}} में {{season}} सीजन की {{crop}} की फसल शामिल है।',
+    crop: 'इसमें खेत {{field}} की {{season}} सीजन की फसल “{{crop}}” शामिल है।',
     share: 'फसल की बिक्री में से बटाईदार को {{figure}} ({{words}}) मिलेगा।',
     percentWords: '{{words}} प्रतिशत',
     allCosts: 'फसल का सारा खर्च',

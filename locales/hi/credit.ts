@@ -20,6 +20,6 @@ export const credit: typeof english = {
   nameTaken: 'इस नाम का दूसरा खाता है।',
   statementTitle: 'उधार का हिसाब',
   farmer: 'किसान',
-  farmerOwes: 'किसान को देना',
-  farmerIsOwed: 'किसान को लेना',
+  farmerOwes: 'किसान पर बाकी',
+  farmerIsOwed: 'किसान का जमा',
 }
