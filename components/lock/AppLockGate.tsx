@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native'
 
 import { EmptyState } from '@/components/ui/EmptyState'
 import { layout } from '@/components/ui/layout'
@@ -13,7 +13,14 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   const { isLocked, hasCheckFailed, requestUnlock } = useAppLock()
 
   useEffect(() => {
-    if (isLocked) Keyboard.dismiss()
+    if (!isLocked) return
+    Keyboard.dismiss()
+    // Android's Back would otherwise close the screens under the lock.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp()
+      return true
+    })
+    return () => subscription.remove()
   }, [isLocked])
 
   return (

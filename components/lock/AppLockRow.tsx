@@ -21,8 +21,9 @@ export function AppLockRow(): ReactNode {
     const isEnrolled = await screenLock.isEnrolled()
     if (isAppLockEnabled && !isEnrolled) return showErrorToast(t('lock.noScreenLock'))
     const labels = { promptMessage: t('lock.title'), cancelLabel: t('common.cancel') }
-    if (!isEnrolled || (await screenLock.authenticateUser(labels)))
+    if (!isEnrolled || (await screenLock.authenticateUser(labels))) {
       saveDeviceSettings(ledger, { isAppLockEnabled })
+    }
   }
 
   return (

@@ -4,10 +4,7 @@ import { type StyleProp, Text, type TextProps, type TextStyle } from 'react-nati
 import { COLORS } from '@/constants/theme'
 import { MAX_FONT_SCALE, type TextVariant, getFontStyle } from '@/constants/typography'
 
-interface AppTextProps extends Pick<
-  TextProps,
-  'role' | 'numberOfLines' | 'aria-live' | 'maxFontSizeMultiplier'
-> {
+interface AppTextProps extends Pick<TextProps, 'role' | 'numberOfLines' | 'maxFontSizeMultiplier'> {
   children: string
   variant?: TextVariant
   color?: string

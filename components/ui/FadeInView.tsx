@@ -1,8 +1,12 @@
-import { type ReactNode, useEffect } from 'react'
+import type { ReactNode } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
+import Animated, { useReducedMotion } from 'react-native-reanimated'
 
-const FADE_DURATION_MS = 200
+// Opacity is set only while the animation runs, so content is visible even if it is interrupted.
+const FADE_IN = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: 200,
+}
 
 interface FadeInViewProps {
   style?: StyleProp<ViewStyle>
@@ -10,8 +14,6 @@ interface FadeInViewProps {
 }
 
 export function FadeInView({ style, children }: FadeInViewProps): ReactNode {
-  const opacity = useSharedValue(0)
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }))
-  useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity])
-  return <Animated.View style={[style, fadeStyle]}>{children}</Animated.View>
+  const isMotionReduced = useReducedMotion()
+  return <Animated.View style={[style, !isMotionReduced && FADE_IN]}>{children}</Animated.View>
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, use, useEffect, useRef } from 'react'
-import { View } from 'react-native'
+import { AccessibilityInfo, View } from 'react-native'
 
 import { TONES } from '@/constants/theme'
 
@@ -15,10 +15,14 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
     if (hasError && viewRef.current !== null) revealError(viewRef.current)
   }, [hasError, revealError])
 
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+
   if (!message) return null
   return (
     <View ref={viewRef} collapsable={false}>
-      <AppText role="alert" aria-live="polite" variant="caption" color={TONES.expense.color}>
+      <AppText role="alert" variant="caption" color={TONES.expense.color}>
         {message}
       </AppText>
     </View>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Modal, Portal } from 'react-native-paper'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { COLORS, RADII, SPACING, TONES } from '@/constants/theme'
 import { registerOpenSheet } from '@/store/useSheetStore'
@@ -26,6 +26,8 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  // An explicit height, because on iOS Paper's Modal does not pass flex through its two layers.
+  const maxHeight = useSafeAreaFrame().height - insets.top - SPACING.xl
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
 
   useEffect(() => {
@@ -40,10 +42,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.close')}
         style={styles.modal}
-        contentContainerStyle={styles.frame}
       >
         <FadeInView
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, keyboardHeight) }]}
+          style={[
+            styles.sheet,
+            { maxHeight, paddingBottom: Math.max(insets.bottom, keyboardHeight) },
+          ]}
         >
           <View style={[layout.row, styles.header]}>
             <AppText role="heading" variant="sectionTitle" style={layout.fill}>
@@ -63,9 +67,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
 
 const styles = StyleSheet.create({
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
-  frame: { flex: 1, justifyContent: 'flex-end', paddingTop: SPACING.xl, pointerEvents: 'box-none' },
   sheet: {
-    flexShrink: 1,
     borderTopLeftRadius: RADII.hero,
     borderTopRightRadius: RADII.hero,
     backgroundColor: COLORS.card,

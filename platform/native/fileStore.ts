@@ -68,7 +68,8 @@ export const fileStore: FileStore = {
     const cacheDirectories = LIBRARY_CACHE_DIRECTORIES.map(
       (name) => new Directory(Paths.cache, name),
     )
-    for (const directory of [getPhotoDirectory(), getOutbox(), ...cacheDirectories])
+    for (const directory of [getPhotoDirectory(), getOutbox(), ...cacheDirectories]) {
       deleteIfPresent(directory)
+    }
   },
 }

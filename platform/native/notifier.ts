@@ -92,10 +92,11 @@ export function createNotifier(): Notifier {
       pressListener = listener
       if (undeliveredId !== undefined) deliverPress(undeliveredId)
       // iOS reports a tap that launched the app as an ordinary event.
-      else if (Platform.OS === 'android')
+      else if (Platform.OS === 'android') {
         void notifee
           .getInitialNotification()
           .then((initial) => deliverPress(initial?.notification.id))
+      }
       return () => {
         pressListener = null
       }

@@ -83,8 +83,9 @@ async function recognizeSpeech(
     failure =
       errorCode === null ? 'no_speech' : (FAILURES_BY_ERROR_CODE[errorCode] ?? 'interrupted')
     // Any other error may have cut the sentence short: "five" instead of "five thousand".
-    if (alternatives.length > 0 && failure === 'no_speech')
+    if (alternatives.length > 0 && failure === 'no_speech') {
       return { status: 'recognized', alternatives }
+    }
     if (failure !== 'language_unavailable' && failure !== 'service_unavailable') break
   }
   return {

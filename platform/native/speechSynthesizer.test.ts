@@ -3,7 +3,7 @@ import * as Speech from 'expo-speech'
 import { speechSynthesizer } from './speechSynthesizer'
 
 jest.mock('expo-speech', () => ({
-  speak: jest.fn(),
+  speak: jest.fn((_text, { onDone }) => onDone()),
   stop: jest.fn(),
   getAvailableVoicesAsync: async () => [
     { language: 'hi-IN', identifier: 'hi-in-x-hia-network' },
@@ -22,4 +22,10 @@ it('speaks with the bare language code and an offline voice', async () => {
     'खाद',
     expect.objectContaining({ language: 'hi', voice: 'hi-in-x-hia-local' }),
   )
+})
+
+it('rejects when playback fails', async () => {
+  Speech.speak.mockImplementationOnce((_text, { onError }) => onError(new Error('Not installed')))
+
+  await expect(speechSynthesizer.speakText('खाद', 'hi')).rejects.toThrow('Not installed')
 })

@@ -25,8 +25,17 @@ export const speechSynthesizer: SpeechSynthesizer = {
     // Android would otherwise read the text with the voice of the phone's default language.
     if (voice === undefined) throw new Error(`No voice is installed for language ${language}`)
     await Speech.stop()
-    // Android does not parse a region tag in `language`, so the bare code is passed.
-    Speech.speak(text, { language, voice: voice.identifier, rate: SPEECH_RATE })
+    await new Promise<void>((resolve, reject) => {
+      // Android does not parse a region tag in `language`, so the bare code is passed.
+      Speech.speak(text, {
+        language,
+        voice: voice.identifier,
+        rate: SPEECH_RATE,
+        onDone: resolve,
+        onStopped: resolve,
+        onError: reject,
+      })
+    })
   },
 
   stop: () => Speech.stop(),
