@@ -62,6 +62,7 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

@@ -91,8 +91,6 @@ import Sun from 'lucide-react-native/icons/sun'
 import Tractor from 'lucide-react-native/icons/tractor'
 import Trash from 'lucide-react-native/icons/trash'
 import TreePalm from 'lucide-react-native/icons/tree-palm'
-import TrendingDown from 'lucide-react-native/icons/trending-down'
-import TrendingUp from 'lucide-react-native/icons/trending-up'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import Truck from 'lucide-react-native/icons/truck'
 import Undo2 from 'lucide-react-native/icons/undo-2'
@@ -196,8 +194,6 @@ export const ICONS = {
   tractor: Tractor,
   trash: Trash,
   'tree-palm': TreePalm,
-  'trending-down': TrendingDown,
-  'trending-up': TrendingUp,
   'triangle-alert': TriangleAlert,
   truck: Truck,
   'undo-2': Undo2,

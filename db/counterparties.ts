@@ -1,5 +1,6 @@
 import { and, eq, exists, isNotNull, or, sum } from 'drizzle-orm'
 
+import { deriveCounterpartyId } from '@/domain/derivedIds'
 import type { Counterparty, EntryType, PaymentDirection } from '@/domain/records'
 import { cleanName, foldText } from '@/domain/text'
 
@@ -31,11 +32,31 @@ export function listCounterparties({ database }: Ledger): Counterparty[] {
     .all()
 }
 
-/** Names that differ only in letter case or spacing are the same counterparty. */
-export function findOrCreateCounterparty(ledger: Ledger, name: string): Counterparty {
+/**
+ * Names that differ only in letter case or spacing are the same counterparty. `preferredId` decides
+ * between two of one name, which a rename on another phone can leave.
+ */
+export function findOrCreateCounterparty(
+  ledger: Ledger,
+  name: string,
+  preferredId?: string | null,
+): Counterparty {
   const candidates = [...listCounterparties(ledger), ...listRecords(ledger, 'counterparty')]
-  const existing = candidates.find((counterparty) => foldText(counterparty.name) === foldText(name))
-  return existing ?? createRecord(ledger, 'counterparty', { name: cleanName(name) })
+  const matches = candidates.filter(
+    (counterparty) => foldText(counterparty.name) === foldText(name),
+  )
+  const existing = matches.find(({ id }) => id === preferredId) ?? matches.at(0)
+  if (existing) return existing
+
+  const derivedId = deriveCounterpartyId(name)
+  // The derived id is taken if an account had this name before it was renamed.
+  const isIdFree = !candidates.some(({ id }) => id === derivedId)
+  return createRecord(
+    ledger,
+    'counterparty',
+    { name: cleanName(name) },
+    isIdFree ? derivedId : undefined,
+  )
 }
 
 /** Sums each counterparty's credit entries by type, and its payments by direction. */

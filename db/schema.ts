@@ -107,7 +107,7 @@ export const sharecroppers = sqliteTable('sharecroppers', {
   settlementDate: text(),
   settledAt: text(),
   settlementSnapshot: text({ mode: 'json' }).$type<Settlement>(),
-  openingBalancePaise: integer().notNull(),
+
   carriedToSharecropperId: text(),
   idPhotoLocalUri: text(),
 })
@@ -146,6 +146,7 @@ export const reminders = sqliteTable('reminders', {
   title: text(),
   refId: text(),
   dueDate: text().notNull(),
+  firstDueDate: text().notNull(),
   amountPaise: integer(),
   notifyDaysBefore: integer().notNull(),
   repeatIntervalMonths: integer(),

@@ -1,4 +1,5 @@
-import { type SQL, and, eq, exists, ne, or, sql } from 'drizzle-orm'
+import { type SQL, and, eq, exists, or, sql } from 'drizzle-orm'
+import { alias } from 'drizzle-orm/sqlite-core'
 
 import type { Sharecropper } from '@/domain/records'
 
@@ -14,7 +15,12 @@ function buildHasDependentsCondition({ database }: Ledger): SQL | undefined {
     .select({ id: entries.id })
     .from(entries)
     .where(and(eq(entries.handledBySharecropperId, sharecroppers.id), eq(entries.deleted, false)))
-  return or(ne(sharecroppers.openingBalancePaise, 0), exists(ownAdvances), exists(handledEntries))
+  const earlier = alias(sharecroppers, 'earlier')
+  const carriedAccounts = database
+    .select({ id: earlier.id })
+    .from(earlier)
+    .where(eq(earlier.carriedToSharecropperId, sharecroppers.id))
+  return or(exists(carriedAccounts), exists(ownAdvances), exists(handledEntries))
 }
 
 /**

@@ -1,4 +1,4 @@
-import { regroupTypedDecimal } from './decimal'
+import { groupDecimal } from './decimal'
 import type { Field } from './records'
 
 export const AREA_UNITS = ['bigha', 'acre'] as const
@@ -24,7 +24,7 @@ export function getUnitAreaM2({ areaUnit, bighaM2 }: AreaSettings): number {
 
 /** Formats `areaM2` in the chosen unit to two decimals, without the unit's name. */
 export function formatAreaValue(areaM2: number, settings: AreaSettings): string {
-  return regroupTypedDecimal((areaM2 / getUnitAreaM2(settings)).toFixed(2))
+  return groupDecimal((areaM2 / getUnitAreaM2(settings)).toFixed(2))
 }
 
 export function getFieldAreaM2(field: Pick<Field, 'manualAreaM2' | 'areaM2'>): number | null {

@@ -25,8 +25,9 @@ export function parseBackupFile(text: string): ParsedBackupFile {
     return { problem: text.slice(0, HEADER_LENGTH).includes(FORMAT_NAME) ? 'damaged' : 'foreign' }
   }
   if (!isObject(file) || file.format !== FORMAT_NAME) return { problem: 'foreign' }
-  if (typeof file.version === 'number' && file.version > FORMAT_VERSION)
+  if (typeof file.version === 'number' && file.version > FORMAT_VERSION) {
     return { problem: 'newer_version' }
+  }
   if (file.version !== FORMAT_VERSION || !Array.isArray(file.changes)) return { problem: 'damaged' }
 
   const records = file.changes.map(parseChange)

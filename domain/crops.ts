@@ -1,8 +1,10 @@
 import { getFieldAreaM2 } from './areaUnits'
-import type { LocalDate } from './dates'
+import { type LocalDate, countDaysBetween } from './dates'
 import type { CropSeason, Field } from './records'
 import { compareSeasons, getCalendarSeason } from './seasons'
 import { foldText } from './text'
+
+const USUAL_DAYS_TO_HARVEST = 120
 
 /** A crop season together with the facts of its field. */
 export interface FieldCrop extends CropSeason {
@@ -82,4 +84,17 @@ export function listSelectableCrops(
         !isCropActive(crop, today) && (crop.year >= previousYear || selectedIds.includes(crop.id)),
     ),
   ]
+}
+
+/** Lists last year's crops of the same name if `crop` is too young on `saleDate` to be the one sold. */
+export function listLateSaleCrops(
+  crops: readonly FieldCrop[],
+  crop: FieldCrop,
+  saleDate: LocalDate,
+): FieldCrop[] {
+  if (countDaysBetween(crop.startDate, saleDate) >= USUAL_DAYS_TO_HARVEST) return []
+  return crops.filter(
+    (candidate) =>
+      candidate.year === crop.year - 1 && isSameCropName(candidate.cropName, crop.cropName),
+  )
 }

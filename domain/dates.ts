@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays'
 import { addMonths } from 'date-fns/addMonths'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 
@@ -41,4 +42,8 @@ export function getLatestEntryDate(today: LocalDate): LocalDate {
 export function compareDates(first: string, second: string): number {
   if (first === second) return 0
   return first < second ? -1 : 1
+}
+
+export function countMonthsBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return differenceInCalendarMonths(parseLocalDate(endDate), parseLocalDate(startDate))
 }

@@ -38,15 +38,27 @@ export function parseDecimal(text: string, maxDecimals: number): DecimalResult {
   return { value: Number(normalizedText.replaceAll(',', '')), error: null }
 }
 
-/** Regroups a number while it is typed. Any other text is returned unchanged, for validation. */
-export function regroupTypedDecimal(text: string): string {
+/** Gives a number Indian grouping. Any other text is returned unchanged. */
+export function groupDecimal(text: string): string {
   const match = /^([\d,]{1,20})(\.\d*)?$/.exec(normalizeDigits(text))
   if (match === null) return text
   const [, integerPart, fractionPart = ''] = match
   return groupDigits(integerPart.replaceAll(',', '')) + fractionPart
 }
 
+/**
+ * Groups a number while it is typed. A comma that the user typed or pasted is left for validation
+ * to judge, because it may be meant as a decimal point.
+ */
+export function regroupTypedDecimal(text: string, previousText: string): string {
+  const isOneKeystroke = Math.abs(text.length - previousText.length) === 1
+  const hasNewComma = text.split(',').length > previousText.split(',').length
+  const areCommasAutomatic =
+    isOneKeystroke && !hasNewComma && previousText === groupDecimal(previousText)
+  return areCommasAutomatic || !text.includes(',') ? groupDecimal(text) : text
+}
+
 /** Formats a non-negative number with Indian grouping and no trailing zeros. */
 export function formatDecimal(value: number, maxDecimals: number): string {
-  return regroupTypedDecimal(String(Number(value.toFixed(maxDecimals))))
+  return groupDecimal(String(Number(value.toFixed(maxDecimals))))
 }

@@ -18,8 +18,9 @@ export function foldSearchText(text: string): string {
 
 function buildCharacterPattern(character: string): string {
   if (NASAL_MARKS.includes(character)) return `[${NASAL_MARKS}]`
-  if (/[\u0900-\u097f]/.test(character))
+  if (/[\u0900-\u097f]/.test(character)) {
     return `[${character}${shiftCharacter(character, GUJARATI_BLOCK_OFFSET)}]`
+  }
   if (/\d/.test(character)) {
     const devanagariDigit = String.fromCharCode(DEVANAGARI_ZERO + Number(character))
     return `[${character}${devanagariDigit}${shiftCharacter(devanagariDigit, GUJARATI_BLOCK_OFFSET)}]`

@@ -95,11 +95,20 @@ it.each([
   ['payout', 700_00],
   ['repayment', 1_300_00],
 ])('applies a ₹300 %s to an opening balance of ₹1,000', (kind, expectedPaise) => {
-  const sharecropper = buildSharecropper({ openingBalancePaise: 1_000_00 })
+  const sharecropper = buildSharecropper()
+  const carriedAccount = buildSharecropper({
+    carriedToSharecropperId: sharecropper.id,
+    settlementSnapshot: { balancePaise: 1_000_00 },
+  })
 
-  expect(calculateBalancePaise(sharecropper, [], [buildAdvance({ rupees: 300, kind })])).toBe(
-    expectedPaise,
-  )
+  expect(
+    calculateBalancePaise(
+      sharecropper,
+      [],
+      [buildAdvance({ rupees: 300, kind })],
+      [carriedAccount],
+    ),
+  ).toBe(expectedPaise)
 })
 
 it('ignores a crop that is not linked', () => {

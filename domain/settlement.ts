@@ -17,7 +17,7 @@ interface SettlementInputs {
   /** Entries of crops that are not linked to the share-cropper are ignored. */
   entries: readonly EntrySum[]
   advances: readonly AdvanceSum[]
-  /** Every account of the farm. It matters only where several share one crop. */
+  /** Every account of the farm. It matters where several share a crop, or a balance was carried. */
   allSharecroppers?: readonly Sharecropper[]
 }
 
@@ -70,6 +70,19 @@ function calculateExpenseShares(
   return lines.filter((line) => line.expensesPaise > 0)
 }
 
+/** Derived rather than stored, so that it ends whenever the earlier account becomes active again. */
+function calculateOpeningBalancePaise(
+  sharecropper: Sharecropper,
+  allSharecroppers: readonly Sharecropper[],
+): number {
+  return allSharecroppers
+    .filter((account) => account.carriedToSharecropperId === sharecropper.id)
+    .reduce(
+      (totalPaise, account) => totalPaise + (account.settlementSnapshot?.balancePaise ?? 0),
+      0,
+    )
+}
+
 export function calculateSettlement({
   sharecropper,
   entries,
@@ -90,7 +103,7 @@ export function calculateSettlement({
   const salesSharePaise = roundPaise((salesPaise * sharecropper.sharePercent) / 100)
   const expenseShares = calculateExpenseShares(sharecropper, expenses, allSharecroppers)
   const lines = {
-    openingBalancePaise: sharecropper.openingBalancePaise,
+    openingBalancePaise: calculateOpeningBalancePaise(sharecropper, allSharecroppers),
     salesPaise,
     salesSharePaise,
     expenseShares,

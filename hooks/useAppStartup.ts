@@ -7,6 +7,7 @@ import { useBackupStore } from '@/store/useBackupStore'
 import { connectDataVersionStore } from '@/store/useDataVersionStore'
 import { useNotificationStore } from '@/store/useNotificationStore'
 import { connectSettingsStore } from '@/store/useSettingsStore'
+import { connectToastStore } from '@/store/useToastStore'
 
 type AppStartup =
   | { status: 'starting' }
@@ -17,6 +18,7 @@ async function startApp(adapters: PlatformAdapters): Promise<AppServices> {
   const ledger = await openLedger(adapters)
   connectSettingsStore(ledger)
   connectDataVersionStore(ledger)
+  connectToastStore(ledger)
   return startAppServices(ledger, adapters, {
     onBackupProgress: (progress) => useBackupStore.setState(progress),
     onNotificationResult: (problem) => useNotificationStore.setState({ problem }),

@@ -78,8 +78,9 @@ export function useSignIn(onSignedIn: () => void): SignIn {
 
     verifyCode(codeText) {
       const code = normalizeDigits(codeText).replace(/\D/g, '')
-      if (codeEmail === null || code.length !== SIGN_IN_CODE_LENGTH)
+      if (codeEmail === null || code.length !== SIGN_IN_CODE_LENGTH) {
         return setError('incomplete_code')
+      }
       runStep(async () => {
         const session = await verifySignInCode(context, codeEmail, code)
         if (isLedgerOfAnotherAccount(context.ledger, session)) setPendingSession(session)

@@ -72,8 +72,9 @@ async function backUpAndReschedule(
 
 /** Returns whether the backup succeeded. */
 export async function runBackgroundTask(adapters: PlatformAdapters): Promise<boolean> {
-  if (runningServices !== null)
+  if (runningServices !== null) {
     return backUpAndReschedule(runningServices.ledger, runningServices.runner, adapters)
+  }
 
   const ledger = await openLedger(adapters)
   try {

@@ -5,6 +5,9 @@ import { QUANTITY_DECIMALS } from '@/domain/quantity'
 import type { Entry, RecordValues } from '@/domain/records'
 import { allocateInteger } from '@/domain/split'
 
+/** A part whose amount belongs to the other parts of its cost, and so must never be restored. */
+const EMPTY_PART = { amountPaise: 0, splitGroupId: null }
+
 export interface CropWeight {
   cropSeasonId: string
   weight: number
@@ -41,7 +44,9 @@ export function saveEntry(
 
   runTransaction(ledger, () => {
     const counterpartyId =
-      counterpartyName === null ? null : findOrCreateCounterparty(ledger, counterpartyName).id
+      counterpartyName === null
+        ? null
+        : findOrCreateCounterparty(ledger, counterpartyName, previousParts.at(0)?.counterpartyId).id
 
     cropWeights.forEach(({ cropSeasonId }, index) => {
       const values = {
@@ -53,18 +58,20 @@ export function saveEntry(
         counterpartyId,
         splitGroupId,
       }
-      const previousPart = previousParts.at(index)
-      if (previousPart)
-        updateRecord(ledger, 'entry', previousPart.id, { ...values, deleted: false })
-      else createRecord(ledger, 'entry', values)
+      if (previousParts.length === 0) {
+        createRecord(ledger, 'entry', values)
+        return
+      }
+      // A part that an edit adds starts out empty, so that undoing the edit leaves it empty again.
+      const part =
+        previousParts.at(index) ?? createRecord(ledger, 'entry', { ...values, ...EMPTY_PART })
+      updateRecord(ledger, 'entry', part.id, { ...values, deleted: false })
     })
 
-    // A dropped part's amount now belongs to the other parts, so there is nothing left to restore.
     for (const droppedPart of previousParts.slice(cropWeights.length)) {
       updateRecord(ledger, 'entry', droppedPart.id, {
+        ...EMPTY_PART,
         deleted: true,
-        amountPaise: 0,
-        splitGroupId: null,
       })
     }
   })

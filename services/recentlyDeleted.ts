@@ -51,12 +51,24 @@ export function listDeletedItems(ledger: Ledger): DeletedItem[] {
   )
 }
 
-/** A settled account is read-only. */
-export function canRestoreItem(ledger: Ledger, item: DeletedItem): boolean {
-  return (
-    item.recordType !== 'advance' ||
-    findRecord(ledger, 'sharecropper', item.record.sharecropperId)?.status !== 'settled'
-  )
+export function findRestoreObstacle(
+  ledger: Ledger,
+  { recordType, record }: DeletedItem,
+): 'account_settled' | 'crop_unlinked' | null {
+  if (recordType === 'advance') {
+    const account = findRecord(ledger, 'sharecropper', record.sharecropperId)
+    if (account?.status === 'settled') return 'account_settled'
+  }
+  if (recordType === 'entry' && record.handledBySharecropperId !== null) {
+    const linkedCropIds =
+      findRecord(ledger, 'sharecropper', record.handledBySharecropperId)?.cropSeasonIds ?? []
+    if (
+      !listEntryParts(ledger, record.id).every((part) => linkedCropIds.includes(part.cropSeasonId))
+    ) {
+      return 'crop_unlinked'
+    }
+  }
+  return null
 }
 
 export function restoreItem(ledger: Ledger, { recordType, record }: DeletedItem): void {

@@ -19,7 +19,7 @@ import { getCropSummary, getHomeSummary } from './cropProfits'
 import { buildEntriesCsv } from './documents/entriesCsv'
 import { buildReportDocument } from './documents/reportDocument'
 import { buildReport } from './reports'
-import { settleAccount } from './sharecroppers/settling'
+import { settleAccount, settleAndCarryAccount } from './sharecroppers/settling'
 
 const KHARIF = { seasonName: 'kharif', year: 2026 }
 const YEAR = { seasonName: null, year: 2026 }
@@ -71,6 +71,17 @@ it('reports a settled account as owed nothing', () => {
   settleAccount(ledger, insertSharecropper(ledger, [cotton]).id)
 
   expect(buildPdfRows({ period: KHARIF })).toContainEqual(['Ramesh · Half share', 'Settled', '₹0'])
+})
+
+it('reports a balance that was carried out of the period', () => {
+  insertSale(ledger, cotton, { rupees: 900 })
+  settleAndCarryAccount(ledger, insertSharecropper(ledger, [cotton]).id)
+
+  expect(buildPdfRows({ period: KHARIF })).toContainEqual([
+    'Ramesh · Half share',
+    'To pay to Ramesh',
+    '₹450',
+  ])
 })
 
 it('leaves the entries and the share-croppers out when they are switched off', () => {

@@ -1,5 +1,7 @@
 import { create } from 'zustand'
 
+import { type Ledger, subscribeToLedger } from '@/db/ledger'
+
 interface Toast {
   message: string
   isError: boolean
@@ -19,4 +21,11 @@ export function showErrorToast(message: string): void {
 
 export function dismissToast(): void {
   useToastStore.setState({ toast: null })
+}
+
+/** Withdraws an Undo at the next write, which reversing the earlier one could contradict. */
+export function connectToastStore(ledger: Ledger): void {
+  subscribeToLedger(ledger, ({ localWrites }) => {
+    if (localWrites.length > 0 && useToastStore.getState().toast?.undo) dismissToast()
+  })
 }

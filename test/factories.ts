@@ -42,7 +42,7 @@ export function buildSharecropper(overrides = {}) {
     settlementDate: null,
     settledAt: null,
     settlementSnapshot: null,
-    openingBalancePaise: 0,
+
     carriedToSharecropperId: null,
     idPhotoLocalUri: null,
     ...overrides,

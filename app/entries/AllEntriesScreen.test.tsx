@@ -69,6 +69,20 @@ describe('Recently deleted', () => {
     expect(listLiveRecords(phone.ledger, 'advance')).toHaveLength(1)
   })
 
+  it('does not bring back an expense that its payer would not be credited for', async () => {
+    const wheat = insertCrop(phone.ledger, { cropName: 'wheat' })
+    const expense = insertExpense(phone.ledger, wheat, {
+      rupees: 800,
+      handledBySharecropperId: ramesh.id,
+    })
+    deleteRecord(phone.ledger, 'entry', expense.id)
+    await launchApp(phone)
+
+    await tapControls('All entries', 'Recently deleted', 'Fertiliser')
+
+    expect(screen.getByText(/Link the crop to that account again/)).toBeOnTheScreen()
+  })
+
   it('does not change a settled account', async () => {
     settleAccount(phone.ledger, ramesh.id)
     await launchApp(phone)

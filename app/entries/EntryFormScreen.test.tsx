@@ -52,6 +52,7 @@ it.each([
   ['', 'Enter the amount.'],
   ['0', 'It must be more than 0.'],
   ['1.2.3', 'Use only one decimal point.'],
+  ['12,50', 'A comma or space is misplaced. Use a point (.) for a fraction.'],
   ['-500', 'Leave out the minus sign.'],
   ['10.999', 'Use at most 2 digits after the point.'],
   ['1,00,00,001', 'It can be at most ₹1,00,00,000.'],
@@ -133,6 +134,15 @@ it('restores the previous amount when an edit is undone', async () => {
   expect(listEntries()).toMatchObject([{ amountPaise: 500_00 }])
 })
 
+it('keeps a typed amount when only a quantity is added', async () => {
+  await startSeedExpense('500')
+  await tapControls(MORE)
+
+  await typeText('Quantity (kg)', '4')
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('500')
+})
+
 it('points out a duplicate and still saves it', async () => {
   insertExpense(phone.ledger, cotton, { rupees: 500, category: 'seed' })
   await startSeedExpense('500')
@@ -186,6 +196,22 @@ describe('a market sale', () => {
         deductionPaise: 325_00,
       },
     ])
+  })
+
+  it('keeps its amount when its rate is erased digit by digit', async () => {
+    insertSale(phone.ledger, cotton, {
+      rupees: 30_000,
+      quantity: 20,
+      quantityUnit: 'maund',
+      unitPricePaise: 1_500_00,
+    })
+    await launchApp(phone)
+    await tapControls('All entries', 'Crop sale')
+
+    for (const text of ['1,50', '1,5', '1,', '1', '']) await typeText('Rate per man (₹)', text)
+    await tapControls('Save')
+
+    expect(listEntries()).toMatchObject([{ amountPaise: 30_000_00, unitPricePaise: null }])
   })
 
   it('is unchanged by an edit after the weight of a maund has changed', async () => {

@@ -45,7 +45,11 @@ export function EntryFormScreen({ route }: StaticScreenProps<EntryFormParams>): 
   const [initialValues] = useState(() =>
     isEditing
       ? createStoredValues(choices, storedParts)
-      : { ...createBlankValues(choices, cropSeasonId), ...prefill },
+      : {
+          ...createBlankValues(choices, cropSeasonId),
+          ...prefill,
+          statedAmount: prefill?.amount ?? '',
+        },
   )
   const { form, isDirty, submitForm } = useSchemaForm<EntryFormValues>(
     createEntryFormSchema(t, choices),

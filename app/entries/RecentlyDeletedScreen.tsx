@@ -17,7 +17,7 @@ import { useLedger, useLedgerQuery } from '@/hooks/useLedger'
 import { joinFacts } from '@/locales/formatter'
 import {
   type DeletedItem,
-  canRestoreItem,
+  findRestoreObstacle,
   listDeletedItems,
   restoreItem,
 } from '@/services/recentlyDeleted'
@@ -58,15 +58,17 @@ export function RecentlyDeletedScreen(): ReactNode {
   }
 
   async function confirmRestore(item: DeletedItem, description: string): Promise<void> {
-    if (!canRestoreItem(ledger, item)) return showErrorToast(t('history.accountSettled'))
+    const obstacle = findRestoreObstacle(ledger, item)
+    if (obstacle !== null) return showErrorToast(t(`history.obstacle.${obstacle}`))
     const isConfirmed = await requestConfirmation({
       title: t('history.restore'),
       message: description,
       confirmLabel: t('history.restore'),
       confirmIcon: 'archive-restore',
     })
-    if (isConfirmed && attemptWrite(() => restoreItem(ledger, item)).isWritten)
+    if (isConfirmed && attemptWrite(() => restoreItem(ledger, item)).isWritten) {
       showToast(t('history.restored', { description }))
+    }
   }
 
   function renderItem(item: DeletedItem): ReactNode {

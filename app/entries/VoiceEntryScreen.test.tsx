@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { updateRecord } from '@/db/records'
 import { saveDeviceSettings } from '@/db/settings'
 import { i18n } from '@/locales/i18n'
 import { SPEECH_FAILURES } from '@/platform/SpeechEngine'
@@ -178,6 +179,27 @@ describe('the preview', () => {
       { amountPaise: 500_00, category: 'pesticide' },
       { amountPaise: 350_00, category: 'labour' },
     ])
+  })
+
+  it('still shows the error of a split card after another card is removed', async () => {
+    await previewTranscript('બે હજારનું ખાતર અને પાંચસોની દવા')
+    await tapControls('Quantity, credit, note', 'Split over several crops')
+
+    await tapControls('Remove entry 1', 'Save')
+
+    expect(screen.getByText('Choose at least two crops.')).toBeOnTheScreen()
+  })
+
+  it("asks for the crop of a sale while this year's is too young to sell", async () => {
+    updateRecord(phone.ledger, 'crop_season', cotton.id, { endDate: '2027-03-01' })
+    phone.clock.setNow('2027-06-20T10:00:00+05:30')
+    insertCrop(phone.ledger, { year: 2027 })
+    await launchApp(phone)
+
+    await tapControls('Speak to add')
+    await speakTranscript(phone, 'પચાસ હજારનો કપાસ વેચ્યો')
+
+    expect(getControl('Which crop?')).toBeOnTheScreen()
   })
 
   it('lets the last card be removed', async () => {

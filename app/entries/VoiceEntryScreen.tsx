@@ -54,13 +54,23 @@ export function VoiceEntryScreen({ route }: StaticScreenProps<VoiceOrigin>): Rea
     setStep({ name: 'listening', language })
 
   function showPreview(alternatives: string[], language: Language): void {
-    if (alternatives[0].length > MAX_TRANSCRIPT_LENGTH)
+    if (alternatives[0].length > MAX_TRANSCRIPT_LENGTH) {
       setStep({ name: 'typing', text: alternatives[0] })
-    else
+    } else {
       setStep({
         name: 'preview',
         ...parseAlternatives(alternatives, buildParseContext(ledger, language, origin)),
       })
+    }
+  }
+
+  function openForm(): void {
+    const { cropSeasonId, sharecropperId } = origin
+    navigation.dispatch(
+      sharecropperId
+        ? StackActions.replace('AdvanceForm', { sharecropperId })
+        : StackActions.replace('EntryForm', { cropSeasonId }),
+    )
   }
 
   function saveDrafts({ entries }: EntryFormValues): void {
@@ -98,11 +108,7 @@ export function VoiceEntryScreen({ route }: StaticScreenProps<VoiceOrigin>): Rea
           onChangeText={(text) => setStep({ ...step, text })}
           onSubmit={() => showPreview([step.text.trim()], speechLanguage ?? 'en')}
           onListen={startListening}
-          onOpenForm={() =>
-            navigation.dispatch(
-              StackActions.replace('EntryForm', { cropSeasonId: origin.cropSeasonId }),
-            )
-          }
+          onOpenForm={openForm}
           onBack={navigation.goBack}
         />
       )

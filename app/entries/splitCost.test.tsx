@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
+import { listCrops } from '@/db/cropSeasons'
+import { updateRecord } from '@/db/records'
 import { insertCrop, listLiveRecords } from '@/test/ledger'
-import { createPhone, launchApp, tapControls, typeText } from '@/test/phone'
+import { createPhone, launchApp, restartApp, tapControls, typeText } from '@/test/phone'
 
 let phone
 
@@ -35,6 +37,25 @@ it('refuses to split by area when a crop has none', async () => {
   await tapControls('Sesame', 'By area', 'Save')
 
   expect(screen.getByRole('alert')).toHaveTextContent(/A chosen crop has no area/)
+})
+
+it('keeps its parts through an edit after a sown area has changed', async () => {
+  await tapControls('By area', 'Save')
+  updateRecord(phone.ledger, 'crop_season', listCrops(phone.ledger)[0].id, { areaM2: 3_000 })
+  await restartApp(phone)
+
+  await tapControls('All entries', 'Irrigation', 'Save')
+
+  expect(listPartsPaise()).toEqual([666_67, 333_33])
+})
+
+it('does not bring back a part whose addition was undone', async () => {
+  await tapControls('Equally', 'Save', 'All entries')
+  await tapControls('Irrigation', 'Sesame', 'Save', 'Undo', 'Irrigation', 'Delete')
+
+  await tapControls('Recently deleted', 'Irrigation', 'Bring back')
+
+  expect(listPartsPaise()).toEqual([500_00, 500_00])
 })
 
 describe('a cost saved in three equal parts', () => {

@@ -106,7 +106,7 @@ export function ReminderFormScreen({
 
   function saveReminder(values: ReminderFormValues): void {
     writeAndLeave(() => {
-      if (reminder) updateReminder(ledger, reminder, readReminderValues(values))
+      if (reminder) updateReminder(ledger, reminder.id, readReminderValues(values))
       else addReminder(ledger, readReminderValues(values))
       showToast(t('common.saved', { description: t(`reminders.kind.${values.kind}`) }))
     })

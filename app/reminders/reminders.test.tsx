@@ -24,8 +24,9 @@ it('asks for the notification permission when the first reminder is saved', asyn
 })
 
 it('shows overdue and upcoming reminders on Home, but not distant ones', async () => {
-  for (const dueDate of ['2027-01-01', '2027-01-11', '2027-06-01'])
+  for (const dueDate of ['2027-01-01', '2027-01-11', '2027-06-01']) {
     insertReminder(phone.ledger, { dueDate })
+  }
 
   await launchApp(phone)
 

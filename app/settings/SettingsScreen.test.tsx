@@ -51,6 +51,7 @@ it('moves the ledger to another phone in a backup file', async () => {
   screen.unmount()
 
   await restoreText(file.text)
+  await tapControls('Restore')
   await screen.findByText('Records restored: 3')
   await tapControls('Back')
 

@@ -78,8 +78,9 @@ export function AgreementFormScreen({
           ...agreement,
           pdfLocalUri: buildFileName(document.nameParts, 'pdf'),
         })
-        if (shouldUpdateAccount)
+        if (shouldUpdateAccount) {
           updateSharecropper(ledger, sharecropperId, { name: sharecropper.name, ...shareTerms })
+        }
       }),
     )
     if (isWritten) await adapters.shareSheet.shareFile(pdfUri, 'pdf')

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next'
 
 import { BalanceRow } from '@/components/balances/BalanceRow'
 import { BalanceTotalsCard } from '@/components/balances/BalanceTotalsCard'
+import { SettledAccountRow } from '@/components/sharecroppers/SettledAccountRow'
 import { EmptyState } from '@/components/ui/EmptyState'
-import { ListRow, type RowProps } from '@/components/ui/ListRow'
+import type { RowProps } from '@/components/ui/ListRow'
 import { PageList } from '@/components/ui/PageList'
 import { Screen } from '@/components/ui/Screen'
 import { SectionHeader } from '@/components/ui/SectionHeader'
@@ -84,7 +85,7 @@ export function SharecroppersScreen(): ReactNode {
         header={header}
         items={settledSharecroppers}
         renderItem={(sharecropper) => (
-          <ListRow {...buildRowProps(sharecropper)} icon="check-check" tone={TONES.slate} />
+          <SettledAccountRow {...buildRowProps(sharecropper)} sharecropperId={sharecropper.id} />
         )}
       />
     </Screen>

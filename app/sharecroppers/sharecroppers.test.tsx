@@ -86,6 +86,16 @@ describe('the account', () => {
     expect(screen.getByLabelText('₹45,750, To pay to Ramesh')).toBeOnTheScreen()
   })
 
+  it('falls back from speech to the form for an advance, not for an expense', async () => {
+    phone.speechEngine.emitFailure('offline')
+    await tapControls('Speak an advance', 'Fill in the form instead')
+    await typeText('Amount', '2000')
+
+    await tapControls('Save')
+
+    expect(screen.getByLabelText('₹45,750, To pay to Ramesh')).toBeOnTheScreen()
+  })
+
   it('accepts a typed percent and an exception for any category', async () => {
     await tapControls(
       'Edit account',
@@ -115,6 +125,23 @@ describe('settling', () => {
     expect(queryEditingControls()).toHaveLength(0)
   })
 
+  it('is flagged in the list when a sale is added afterwards', async () => {
+    await tapControls('Settle', 'Paid in full: settle', 'Back', 'Home', 'Add entry', 'Sale')
+    await typeText('Amount', '40000')
+
+    await tapControls('Save', 'Shares')
+
+    expect(screen.getByText(/An entry changed after settling/)).toBeOnTheScreen()
+  })
+
+  it('withdraws the Undo of an earlier change', async () => {
+    await tapControls('Today', 'Delete')
+
+    await tapControls('Settle', 'Paid in full: settle')
+
+    expect(screen.queryByText('Undo')).toBeNull()
+  })
+
   it('is reversed by reopening', async () => {
     await tapControls('Settle', 'Paid in full: settle', 'Reopen the account', 'Reopen the account')
 
@@ -124,7 +151,7 @@ describe('settling', () => {
   it("can open next season's account with the unpaid balance", async () => {
     await tapControls('Settle', 'Carry to next season')
 
-    expect(screen.getByLabelText('Balance brought forward, ₹47,750')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Still to pay from last season, ₹47,750')).toBeOnTheScreen()
   })
 })
 

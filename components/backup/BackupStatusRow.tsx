@@ -30,8 +30,9 @@ export function BackupStatusRow({ onPress }: { onPress?: () => void }): ReactNod
     `${t('backup.lastBackup')}: ${lastBackupAt === null ? t('backup.never') : formatTimestamp(lastBackupAt)}`,
   ]
   if (queuedCount > 0) captionLines.push(t('backup.waitingCount', { changeCount: queuedCount }))
-  if (state === 'restoring' && recordCount > 0)
+  if (state === 'restoring' && recordCount > 0) {
     captionLines.push(t('backup.restoredCount', { recordCount }))
+  }
 
   return (
     <Row

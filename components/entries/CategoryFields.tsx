@@ -21,7 +21,11 @@ export function CategoryGrid({ form, path }: EntryFieldProps): ReactNode {
           <Tile
             key={category}
             {...CATEGORY_STYLES[category]}
-            label={t(`terms.category.${category}`)}
+            label={
+              category === 'machinery' || category === 'rent'
+                ? t(`entry.shortCategory.${category}`)
+                : t(`terms.category.${category}`)
+            }
             isSelected={field.value === category}
             onPress={() => {
               playHaptic('selection')

@@ -13,6 +13,7 @@ import { PickerField } from '@/components/ui/PickerField'
 import { COLORS, RADII, SPACING, TONES } from '@/constants/theme'
 import { type FieldCrop, listSelectableCrops } from '@/domain/crops'
 import { useFormatter } from '@/hooks/useFormatter'
+import { joinFacts } from '@/locales/formatter'
 
 import type { EntryFieldProps } from './EntryFieldProps'
 import { useCropOption } from '../crops/useCropOption'
@@ -26,7 +27,7 @@ function differOnlyByField(crops: FieldCrop[]): boolean {
 
 export function CropField({ form, path, values, choices }: EntryFieldProps): ReactNode {
   const { t } = useTranslation()
-  const { formatCropName } = useFormatter()
+  const { formatCropName, formatPeriod } = useFormatter()
   const createCropOption = useCropOption()
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const { field, fieldState } = useController({
@@ -35,6 +36,14 @@ export function CropField({ form, path, values, choices }: EntryFieldProps): Rea
   })
   const selectedCrop = choices.crops.find((crop) => crop.id === field.value)
   const candidates = choices.crops.filter((crop) => values.candidateCropSeasonIds.includes(crop.id))
+
+  function describeOrigin(crop: FieldCrop): string {
+    const isRepeated = choices.crops.some(
+      ({ id, fieldId, cropName }) =>
+        id !== crop.id && fieldId === crop.fieldId && cropName === crop.cropName,
+    )
+    return joinFacts(crop.fieldName, isRepeated && formatPeriod(crop))
+  }
 
   if (selectedCrop === undefined && differOnlyByField(candidates)) {
     return (
@@ -63,7 +72,7 @@ export function CropField({ form, path, values, choices }: EntryFieldProps): Rea
     <>
       <PickerField
         icon="wheat"
-        label={selectedCrop?.fieldName ?? t('terms.crop')}
+        label={selectedCrop ? describeOrigin(selectedCrop) : t('terms.crop')}
         valueText={selectedCrop ? formatCropName(selectedCrop.cropName) : null}
         question={t('entry.cropQuestion')}
         error={fieldState.error?.message}

@@ -24,6 +24,6 @@ export function DuplicateNotice({ values, choices }: EntryFieldProps): ReactNode
     amountPaise,
     date: values.date,
   })
-  if (matchingIds.every((id) => values.storedEntryIds.includes(id))) return null
+  if (matchingIds.every((id) => values.storedParts.some((part) => part.id === id))) return null
   return <AlertRow message={t('entry.duplicateNotice')} />
 }

@@ -59,6 +59,7 @@ export function EntryFields({
       <FormAmountField
         control={control}
         name={`${path}.amount`}
+        onEdit={() => form.setValue(`${path}.statedAmount`, form.getValues(`${path}.amount`))}
         isHighlightedWhenBlank={isPreview}
         accessory={isPreview && <ReadAloudButton {...fieldProps} />}
       />

@@ -9,7 +9,7 @@ import { useFormatter } from '@/hooks/useFormatter'
 import type { EntryFieldProps } from './EntryFieldProps'
 import { CounterpartyField, PaymentField } from './PaymentFields'
 import { QuantityFields } from './QuantityFields'
-import { isSplitCost, readQuantityDetails } from './readEntryValues'
+import { getHandlerId, isSplitCost, readQuantityDetails } from './readEntryValues'
 import { SplitFields } from './SplitFields'
 
 const COLLAPSIBLE_FIELDS = ['quantity', 'extraKg', 'unitPrice', 'deduction', 'note'] as const
@@ -20,9 +20,13 @@ export function MoreFields(props: EntryFieldProps): ReactNode {
   const { t } = useTranslation()
   const { formatQuantityDetails } = useFormatter()
   const quantityText = formatQuantityDetails(readQuantityDetails(values))
-  const hasDetails =
-    quantityText !== '' || values.note !== '' || values.payment !== 'cash' || isSplitCost(values)
-  const [isOpen, setIsOpen] = useState(values.storedEntryIds.length > 0 && hasDetails)
+  const hasStoredDetails =
+    values.storedParts.length > 0 &&
+    (quantityText !== '' || values.note !== '' || values.payment !== 'cash')
+  // The collapsed row cannot show a split or a share-cropper's payment.
+  const [isOpen, setIsOpen] = useState(
+    hasStoredDetails || isSplitCost(values) || getHandlerId(values) !== null,
+  )
   const formState = useFormState({ control: form.control })
   const hasError = COLLAPSIBLE_FIELDS.some(
     (name) => form.getFieldState(`${path}.${name}`, formState).invalid,

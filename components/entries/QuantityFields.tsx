@@ -18,9 +18,10 @@ export function QuantityFields({ form, path, values }: EntryFieldProps): ReactNo
   const netPaise = calculateNetPaise(values)
 
   function refillAmount(): void {
-    const amountPaise = calculateNetPaise(form.getValues(path))
-    if (amountPaise === null || amountPaise <= 0) return
-    form.setValue(`${path}.amount`, formatAmountDigits(amountPaise), { shouldDirty: true })
+    const editedValues = form.getValues(path)
+    const amountPaise = calculateNetPaise(editedValues) ?? 0
+    const amount = amountPaise > 0 ? formatAmountDigits(amountPaise) : editedValues.statedAmount
+    form.setValue(`${path}.amount`, amount, { shouldDirty: true })
     form.clearErrors(`${path}.amount`)
   }
 

@@ -75,8 +75,9 @@ function createPaymentRules(
   { sharecroppers }: EntryChoices,
 ): ObjectShape {
   if (values.payment === 'cash') return {}
-  if (values.payment === 'credit')
+  if (values.payment === 'credit') {
     return { counterpartyName: createNameRule(t, t('entry.counterpartyRequired')) }
+  }
   const handler = sharecroppers.find(({ id }) => id === getHandlerId(values))
   const isLinked = listChosenCropIds(values).every((id) => handler?.cropSeasonIds.includes(id))
   return { payment: string().test('linked', t('entry.handlerNotLinked'), () => isLinked) }

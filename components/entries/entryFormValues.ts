@@ -1,6 +1,6 @@
 // The state of one entry in a form, and the three ways to start it: blank, spoken and stored.
 import type { ExpenseCategory } from '@/domain/categories'
-import { isCropActive } from '@/domain/crops'
+import { isCropActive, listLateSaleCrops } from '@/domain/crops'
 import type { LocalDate } from '@/domain/dates'
 import { formatDecimal } from '@/domain/decimal'
 import { formatAmountDigits, sumPaise } from '@/domain/money'
@@ -15,10 +15,12 @@ export type SplitMethod = (typeof SPLIT_METHODS)[number]
 /** Numbers are kept as typed, so that a refused value stays in its field. */
 export interface EntryValues {
   /** The entries being edited; empty for a new one. */
-  storedEntryIds: string[]
+  storedParts: readonly Entry[]
   type: EntryDraft['type']
   source: EntrySource
   amount: string
+  /** The amount as stored, spoken or typed. It returns when a quantity or rate is erased. */
+  statedAmount: string
   category: ExpenseCategory | null
   cropSeasonId: string | null
   /** The crops that the spoken words could mean. */
@@ -66,10 +68,11 @@ function formatQuantityTexts(
 export function createBlankValues(choices: EntryChoices, cropSeasonId?: string): EntryValues {
   const activeCrops = choices.crops.filter((crop) => isCropActive(crop, choices.today))
   return {
-    storedEntryIds: [],
+    storedParts: [],
     type: 'expense',
     source: 'manual',
     amount: '',
+    statedAmount: '',
     category: null,
     cropSeasonId: cropSeasonId ?? (activeCrops.length === 1 ? activeCrops[0].id : null),
     candidateCropSeasonIds: [],
@@ -96,6 +99,7 @@ function createCommonValues(choices: EntryChoices, entry: Entry | EntryDraft): E
     ...formatQuantityTexts(entry.quantity, entry.quantityUnit, choices.maundKg),
     type: entry.type,
     amount: formatOptionalAmount(entry.amountPaise),
+    statedAmount: formatOptionalAmount(entry.amountPaise),
     category: entry.category === 'produce_sale' ? null : entry.category,
     date: entry.date,
     quantityUnit: entry.quantityUnit,
@@ -111,19 +115,25 @@ export function createDraftValues(
   draft: EntryDraft,
   transcript: string,
 ): EntryValues {
+  const spokenCrops = choices.crops.filter((crop) => draft.cropSeasonIds.includes(crop.id))
+  const lateSaleCrops =
+    draft.type === 'sale'
+      ? spokenCrops.flatMap((crop) => listLateSaleCrops(choices.crops, crop, draft.date))
+      : []
+  const candidateIds = [...spokenCrops, ...lateSaleCrops].map((crop) => crop.id)
   return {
     ...createCommonValues(choices, draft),
     source: 'voice',
     note: transcript,
-    cropSeasonId: draft.cropSeasonIds.length === 1 ? draft.cropSeasonIds[0] : null,
-    candidateCropSeasonIds: draft.cropSeasonIds,
+    cropSeasonId: candidateIds.length === 1 ? candidateIds[0] : null,
+    candidateCropSeasonIds: candidateIds,
     advanceKind: draft.advanceKind ?? 'advance',
     advanceSharecropperId: draft.sharecropperId,
   }
 }
 
 /** The method is not stored: parts within a paisa of each other were split equally. */
-function inferSplitMethod(parts: readonly Entry[]): SplitMethod {
+export function inferSplitMethod(parts: readonly Entry[]): SplitMethod {
   const amountsPaise = parts.map((part) => part.amountPaise)
   return Math.max(...amountsPaise) - Math.min(...amountsPaise) <= 1 ? 'equal' : 'area'
 }
@@ -142,7 +152,7 @@ export function createStoredValues(choices: EntryChoices, parts: readonly Entry[
   const isSplit = parts.length > 1
   return {
     ...commonValues,
-    storedEntryIds: parts.map((part) => part.id),
+    storedParts: parts,
     source: entry.source,
     note: entry.note,
     cropSeasonId: entry.cropSeasonId,

@@ -8,7 +8,7 @@ import type { QuantityDetails } from '@/domain/records'
 import { allocateInteger } from '@/domain/split'
 import type { CropWeight } from '@/services/entries'
 
-import type { EntryValues } from './entryFormValues'
+import { type EntryValues, inferSplitMethod } from './entryFormValues'
 
 export function getCategory(values: EntryValues): Category | null {
   return values.type === 'sale' ? 'produce_sale' : values.category
@@ -64,12 +64,33 @@ export function listChosenCropIds(values: EntryValues): string[] {
   return values.cropSeasonId === null ? [] : [values.cropSeasonId]
 }
 
+function isStoredSplitUnchanged({
+  storedParts,
+  splitMethod,
+  splitCropSeasonIds,
+}: EntryValues): boolean {
+  return (
+    storedParts.length === splitCropSeasonIds.length &&
+    storedParts.every((part) => splitCropSeasonIds.includes(part.cropSeasonId)) &&
+    inferSplitMethod(storedParts) === splitMethod
+  )
+}
+
 /** In a split by area, a crop whose area is unknown has the weight 0. */
 export function listCropWeights(values: EntryValues, crops: readonly FieldCrop[]): CropWeight[] {
   const isByArea = isSplitCost(values) && values.splitMethod === 'area'
+
+  function getAreaWeight(cropSeasonId: string): number {
+    // The areas may have changed since, and editing a note must not move money between crops.
+    const weight = isStoredSplitUnchanged(values)
+      ? values.storedParts.find((part) => part.cropSeasonId === cropSeasonId)?.amountPaise
+      : crops.find((crop) => crop.id === cropSeasonId)?.sownAreaM2
+    return weight ?? 0
+  }
+
   return listChosenCropIds(values).map((cropSeasonId) => ({
     cropSeasonId,
-    weight: isByArea ? (crops.find((crop) => crop.id === cropSeasonId)?.sownAreaM2 ?? 0) : 1,
+    weight: isByArea ? getAreaWeight(cropSeasonId) : 1,
   }))
 }
 

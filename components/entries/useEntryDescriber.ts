@@ -32,8 +32,9 @@ export function useEntryDescriber({ crops, sharecroppers, today }: EntryChoices)
         t('entry.sharecropperQuestion')
       )
     }
-    if (isSplitCost(values))
+    if (isSplitCost(values)) {
       return t('entry.cropCount', { cropCount: values.splitCropSeasonIds.length })
+    }
     const crop = crops.find(({ id }) => id === values.cropSeasonId)
     return crop ? formatCropName(crop.cropName) : t('entry.cropQuestion')
   }

@@ -9,6 +9,7 @@ import { useToday } from '@/hooks/useToday'
 import { buildBackupFile, restoreBackupFile } from '@/services/backup/backupFile'
 import { buildEntriesCsv } from '@/services/documents/entriesCsv'
 import { shareTextFile } from '@/services/documents/sharing'
+import { requestConfirmation } from '@/store/useConfirmationStore'
 import { showErrorToast, showToast } from '@/store/useToastStore'
 
 interface ActionRowProps extends Omit<RowProps, 'onPress'> {
@@ -58,7 +59,17 @@ export function RestoreBackupFileRow(): ReactNode {
   async function restoreFromFile(): Promise<void> {
     const document = await adapters.documentPicker.pickDocument()
     if (document === null) return
-    const result = await restoreBackupFile(ledger, document)
+    const result = await restoreBackupFile(ledger, document, ({ farmerName, entryCount }) =>
+      requestConfirmation({
+        title: t('backupFile.confirmTitle'),
+        message: t('backupFile.confirmMessage', {
+          farmerName: farmerName || t('common.notSet'),
+          entryCount,
+        }),
+        confirmLabel: t('backupFile.confirm'),
+      }),
+    )
+    if (result === null) return
     if ('problem' in result) showErrorToast(t(`backupFile.problem.${result.problem}`))
     else if (result.restoredCount === 0) showToast(t('backupFile.nothingNew'))
     else showToast(t('backupFile.restored', { recordCount: result.restoredCount }))

@@ -42,7 +42,7 @@ export function SettleSheet({
   return (
     <Sheet title={t('sharecroppers.settleTitle')} onClose={onClose}>
       <FigureRow
-        label={describeSharecropperBalance(sharecropper.name, settlement.balancePaise, t)}
+        label={describeSharecropperBalance(sharecropper, settlement.balancePaise, t)}
         value={formatRupees(Math.abs(settlement.balancePaise))}
         labelVariant="label"
       />

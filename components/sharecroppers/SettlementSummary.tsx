@@ -23,7 +23,7 @@ export function SettlementSummary({ account }: { account: SharecropperAccount })
     sharecropper,
     settlement: { balancePaise },
   } = account
-  const balanceSentence = describeSharecropperBalance(sharecropper.name, balancePaise, t)
+  const balanceSentence = describeSharecropperBalance(sharecropper, balancePaise, t)
   return (
     <>
       <BalanceCard

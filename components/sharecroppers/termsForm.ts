@@ -76,8 +76,9 @@ export function createTermsRules(
     ),
     cropSeasonIds: mixed().test('crops', (_cropSeasonIds, { parent, createError }) => {
       const terms = readTermsValues(parent)
-      if (isCropRequired && terms.cropSeasonIds.length === 0)
+      if (isCropRequired && terms.cropSeasonIds.length === 0) {
         return createError({ message: t('agreement.cropRequired') })
+      }
       const conflict = findTermsConflict(ledger, sharecropperId, terms)
       const crop = conflict && findCrop(ledger, conflict.cropSeasonId)
       if (!conflict || !crop) return true

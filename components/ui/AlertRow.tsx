@@ -53,12 +53,13 @@ export function AlertRow({
     </>
   )
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible role="alert" aria-live="polite" style={rowStyle}>
         {content}
       </View>
     )
+  }
   return (
     <Touchable label={joinLabels(message, amountText)} onPress={onPress} style={rowStyle}>
       {content}

@@ -62,7 +62,7 @@ export function AmountField({
               ref={ref}
               aria-label={t('common.amount')}
               value={value}
-              onChangeText={(text) => onChangeText(regroupTypedDecimal(text))}
+              onChangeText={(text) => onChangeText(regroupTypedDecimal(text, value))}
               inputMode="decimal"
               maxFontSizeMultiplier={1}
               cursorColor={COLORS.brand}

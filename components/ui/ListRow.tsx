@@ -49,12 +49,13 @@ export function Row({ icon, tone, leading, title, caption, amount, onPress }: Ro
     </>
   )
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible aria-label={label} style={styles.row}>
         {content}
       </View>
     )
+  }
   return (
     <Touchable label={label} onPress={onPress} style={styles.row}>
       {content}

@@ -5,6 +5,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { COLORS, RADII, SPACING, TONES } from '@/constants/theme'
+import { COMPACT_FONT_SCALE } from '@/constants/typography'
 import { dismissToast, useToastStore } from '@/store/useToastStore'
 
 import { AppText } from './AppText'
@@ -41,7 +42,11 @@ export function ToastView(): ReactNode {
     <View style={[layout.row, styles.toast, isError && styles.errorToast, { bottom }]}>
       <Touchable label={message} onPress={dismissToast} style={[layout.fill, layout.row]}>
         <Icon name={isError ? 'circle-alert' : 'circle-check'} color={COLORS.onDark} />
-        <AppText color={COLORS.onDark} style={layout.fill}>
+        <AppText
+          color={COLORS.onDark}
+          style={layout.fill}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {message}
         </AppText>
       </Touchable>

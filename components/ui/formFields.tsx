@@ -44,12 +44,13 @@ export function FormTextField<Values extends FieldValues>({
 export function FormAmountField<Values extends FieldValues>({
   control,
   name,
+  onEdit,
   ...props
-}: BoundProps<Values, AmountFieldProps>): ReactNode {
+}: BoundProps<Values, AmountFieldProps & EditListener>): ReactNode {
   const {
     field: { ref, value, onChange },
     fieldState,
-  } = useController({ control, name })
+  } = useController({ control, name, rules: { onChange: onEdit } })
   return (
     <AmountField
       {...props}

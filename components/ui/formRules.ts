@@ -90,7 +90,8 @@ export function createNoteRule(t: TFunction): StringSchema<string> {
 
 /** Returns a value that the form's schema has already required. */
 export function requireValue<Value>(value: Value | null | undefined, fieldName: string): Value {
-  if (value === null || value === undefined)
+  if (value === null || value === undefined) {
     throw new Error(`${fieldName} is missing after validation`)
+  }
   return value
 }

@@ -113,6 +113,7 @@ CREATE TABLE `reminders` (
 	`title` text,
 	`ref_id` text,
 	`due_date` text NOT NULL,
+	`first_due_date` text NOT NULL,
 	`amount_paise` integer,
 	`notify_days_before` integer NOT NULL,
 	`repeat_interval_months` integer,
@@ -132,7 +133,6 @@ CREATE TABLE `sharecroppers` (
 	`settlement_date` text,
 	`settled_at` text,
 	`settlement_snapshot` text,
-	`opening_balance_paise` integer NOT NULL,
 	`carried_to_sharecropper_id` text,
 	`id_photo_local_uri` text
 );

@@ -18,12 +18,13 @@ export function BackendControls({ url }: { url: string }): ReactNode {
     return () => clearInterval(timer)
   }, [url])
 
-  if (state === null)
+  if (state === null) {
     return (
       <fieldset>
         <legend>Fake backend</legend>Not reachable at {url}
       </fieldset>
     )
+  }
   const { switches, latestCode } = state
 
   function changeSwitches(changes: Partial<Switches>): void {

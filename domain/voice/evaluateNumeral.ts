@@ -47,8 +47,9 @@ export function evaluateNumeral(spokenParts: NumberPart[]): number | null {
       continue
     }
     const coefficient = coefficientParts.length === 0 ? 1 : evaluateCoefficient(coefficientParts)
-    if (coefficient === null || Number.isNaN(coefficient) || isLoneHalf(coefficientParts))
+    if (coefficient === null || Number.isNaN(coefficient) || isLoneHalf(coefficientParts)) {
       return null
+    }
     if (coefficient * part.value >= termLimit) return null
     total += coefficient * part.value
     // A fraction has already filled the next lower place, up to a quarter of the multiplier.

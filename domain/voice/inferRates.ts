@@ -21,8 +21,9 @@ const MAX_DAILY_WAGE = 1_000
 function matchRatePerWeight(clause: Token[], index: number, maundKg: number): Match | null {
   const [weight, particle, price] = clause.slice(index, index + 3)
   if (weight.kind !== 'quantity' || weight.unit !== 'kg' || !weight.value) return null
-  if (!isKind(particle, 'of', 'agent', 'rateSuffix') || !isKind(price, 'numeral', 'rate'))
+  if (!isKind(particle, 'of', 'agent', 'rateSuffix') || !isKind(price, 'numeral', 'rate')) {
     return null
+  }
   if (price.value === null || (price.kind === 'rate' && price.unit !== null)) return null
 
   const hasOtherWeight = filterKind(clause, 'quantity').some(

@@ -77,8 +77,9 @@ export function isSale(clause: Token[]): boolean {
   if (verbIndex >= 0) return isMoneyReceived(clause, verbIndex)
   if (hasKind(clause, 'expense') || mentionsCost(clause)) return false
   // A subsidy is income unless the speaker, and no one else, paid for something.
-  if (hasKind(clause, 'subsidy'))
+  if (hasKind(clause, 'subsidy')) {
     return hasKind(clause, 'agent') || !hasKind(clause, 'verb', 'gave')
+  }
   if (hasKind(clause, 'buyer')) return hasKind(clause, 'crop', 'gave')
   return hasKind(clause, 'receivable') || isCropSoldAtRate(clause)
 }

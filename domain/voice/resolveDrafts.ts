@@ -60,10 +60,11 @@ function resolveAdvanceKind(clause: Token[]): AdvanceKind {
   if (hasKind(clause, 'repayment')) return 'repayment'
   const words = clause.filter(({ kind }) => kind !== 'honorific')
   const personIndex = words.findIndex(isSharecropper)
-  if (personIndex < 0)
+  if (personIndex < 0) {
     return hasKind(clause, 'received', 'arrived') && !hasKind(clause, 'advance')
       ? 'repayment'
       : 'advance'
+  }
   const particle = words[personIndex + 1]
   const isPayer =
     isKind(words[personIndex - 1], 'fromPreposition') ||

@@ -135,8 +135,9 @@ function isStatement(tokens: Token[]): boolean {
 }
 
 function startsNewEntry(clause: Token[], segment: Token[]): boolean {
-  if ([clause, segment].every((tokens) => hasKind(tokens, 'quantity') && tokens.some(isPrice)))
+  if ([clause, segment].every((tokens) => hasKind(tokens, 'quantity') && tokens.some(isPrice))) {
     return true
+  }
   if (!segment.some(isSubject) && !hasKind(segment, 'unknown')) return false
   const [clauseHasPrice, segmentHasPrice] = [clause.some(isPrice), segment.some(isPrice)]
   if (!(segmentHasPrice || isStatement(segment)) || !(clauseHasPrice || isStatement(clause))) {
@@ -169,8 +170,9 @@ function mergeDeductions(clauses: Token[][]): Token[][] {
     const isOwnSale = isSale(clause) && hasKind(clause, 'crop')
     let start = merged.length
     if (saleIndex !== null && hasKind(clause, 'deduction') && !isOwnSale) start = saleIndex
-    if (saleIndex === null && isSale(clause) && hasKind(merged[start - 1] ?? [], 'deduction'))
+    if (saleIndex === null && isSale(clause) && hasKind(merged[start - 1] ?? [], 'deduction')) {
       start -= 1
+    }
     merged.push([...merged.splice(start).flat(), ...clause])
     if (isSale(clause)) saleIndex = start
   }

@@ -41,7 +41,7 @@ export const backup = {
   backUpNow: 'Back up now',
   signOut: 'Sign out',
   signOutMessage:
-    'Backup will stop. The book stays on this phone. Changes not yet backed up: {{changeCount}}.',
+    'Backup will stop. The book stays on this phone. Changes not yet backed up: {{changeCount}}',
   failure: {
     offline: 'There is no internet. Backup continues by itself when it returns.',
     unreachable: 'The server did not answer. The app will try again by itself.',

@@ -12,4 +12,8 @@ export const backupFile = {
     damaged: 'The backup file is cut short or damaged. Get it again. Nothing was changed.',
     newer_version: 'The file is from a newer Khetvahi. Update the app first. Nothing was changed.',
   },
+  confirmTitle: 'Add this file to your book?',
+  confirmMessage:
+    'Farmer: {{farmerName}}. Entries: {{entryCount}}. They join the book on this phone, and that cannot be undone.',
+  confirm: 'Restore',
 }

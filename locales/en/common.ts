@@ -5,7 +5,6 @@ export const common = {
   cancel: 'Cancel',
   choose: 'Choose',
   save: 'Save',
-  edit: 'Edit',
   delete: 'Delete',
   undo: 'Undo',
   retry: 'Try again',

@@ -46,4 +46,8 @@ export const entry = {
   sharecropperRequired: 'Choose the share-cropper.',
   noSharecroppers: "An advance needs a share-cropper's account. Add the share-cropper first.",
   creditHint: 'To pay off old credit, open Credit on Home instead.',
+  shortCategory: {
+    machinery: 'Machines',
+    rent: 'Land rent',
+  },
 }

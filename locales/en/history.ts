@@ -1,7 +1,7 @@
 export const history = {
   title: 'All entries',
   search: 'Search',
-  searchPlaceholder: 'Crop, name, note or amount',
+  searchPlaceholder: 'Crop, name or amount',
   all: 'All',
   type: 'Type',
   category: 'Category',
@@ -14,5 +14,8 @@ export const history = {
   tapToRestore: 'Tap one to bring it back.',
   restore: 'Bring back',
   restored: 'Brought back: {{description}}',
-  accountSettled: 'This account is settled. Reopen it first.',
+  obstacle: {
+    account_settled: 'This account is settled. Reopen it first.',
+    crop_unlinked: 'A share-cropper handled this money. Link the crop to that account again first.',
+  },
 }

@@ -29,6 +29,7 @@ export const sharecroppers = {
   conflict: {
     over_shared: 'The shares in {{crop}} would add up to more than 100%.',
     has_handled_entries: '{{crop}} must stay: this share-cropper paid or received money in it.',
+    in_other_account: "{{crop}} is already counted in this person's other account.",
   },
   expenseRule: 'Who bears the costs?',
   rule: {
@@ -43,7 +44,6 @@ export const sharecroppers = {
   delete: 'Delete account',
   deleteBlocked: 'An account with advances, entries or an opening balance cannot be deleted.',
   line: {
-    opening: 'Balance brought forward',
     salesShare: 'Share of sales',
     shareOf: '{{share}} of {{amount}}',
     partOf: 'Part of {{amount}}',
@@ -51,6 +51,10 @@ export const sharecroppers = {
     sharecropper_pays: "Share-cropper's own costs",
     expensesPaid: 'Costs paid by the share-cropper',
     salesReceived: 'Sales kept by the share-cropper',
+    openingPayable: 'Still to pay from last season',
+    openingReceivable: 'Still to receive from last season',
+    settledPayable: 'Was due to {{name}}',
+    settledReceivable: 'Was due from {{name}}',
   },
   advancesHeading: 'Advances and payments',
   noAdvances: 'No advance has been given.',

@@ -50,7 +50,7 @@ export const terms = {
   },
   advanceKind: {
     advance: 'Advance given',
-    repayment: 'Paid back',
+    repayment: 'Advance paid back',
     payout: 'Share paid out',
   },
   credit: 'On credit',

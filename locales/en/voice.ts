@@ -20,7 +20,7 @@ export const voice = {
       "The microphone is not allowed. Allow it in the phone's settings to add entries by speaking.",
     no_speech: 'Nothing was heard. Hold the phone closer and speak again.',
     offline:
-      'This phone needs the internet to understand this language. Type the sentence instead.',
+      'The speech service could not be reached. For this language it needs a good connection. Type the sentence instead.',
     language_unavailable:
       'This phone does not understand speech in this language. Type the sentence instead.',
     service_unavailable:

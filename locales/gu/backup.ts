@@ -23,7 +23,7 @@ export const backup: typeof english = {
   signInFailed: 'સાઇન ઇન પૂરું થયું નહીં. ફરી કરો.',
   otherAccountTitle: 'આ ફોનમાં બીજા ખાતાનો હિસાબ છે',
   otherAccountMessage:
-    'આ ફોનનો હિસાબ {{email}} નો છે. બેકઅપ વગરની એન્ટ્રી: {{entryCount}}. હિસાબ કાઢશો તો એ એન્ટ્રી અને ઓળખપત્રના ફોટા કાયમ માટે જશે.',
+    'આ ફોનનો હિસાબ {{email}} નો છે. {{entryCount}} એન્ટ્રીનું બેકઅપ થયું નથી. હિસાબ કાઢશો તો એ એન્ટ્રી અને ઓળખપત્રના ફોટા કાયમ માટે જશે.',
   copyLedger: 'આ ખાતામાં નકલ કરો',
   removeLedger: 'ફોનમાંથી કાઢી નાખો',
   status: {
@@ -42,7 +42,7 @@ export const backup: typeof english = {
   account: 'ખાતું',
   backUpNow: 'હમણાં બેકઅપ લો',
   signOut: 'સાઇન આઉટ કરો',
-  signOutMessage: 'બેકઅપ બંધ થશે. હિસાબ આ ફોનમાં રહેશે. બેકઅપ વગરના ફેરફાર: {{changeCount}}.',
+  signOutMessage: 'બેકઅપ બંધ થશે. હિસાબ આ ફોનમાં રહેશે. બેકઅપ વગરના ફેરફાર: {{changeCount}}',
   failure: {
     offline: 'ઇન્ટરનેટ નથી. આવશે એટલે બેકઅપ આપમેળે થશે.',
     unreachable: 'સર્વરે જવાબ ન આપ્યો. એપ આપમેળે ફરી પ્રયત્ન કરશે.',

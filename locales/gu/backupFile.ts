@@ -14,4 +14,8 @@ export const backupFile: typeof english = {
     damaged: 'બેકઅપ ફાઇલ અધૂરી કે બગડેલી છે. ફરી મેળવો. કંઈ બદલાયું નથી.',
     newer_version: 'આ ફાઇલ નવી ખેતવહીની છે. પહેલાં એપ અપડેટ કરો. કંઈ બદલાયું નથી.',
   },
+  confirmTitle: 'આ ફાઇલ તમારા હિસાબમાં ઉમેરવી છે?',
+  confirmMessage:
+    'ખેડૂત: {{farmerName}}. ફાઇલની {{entryCount}} એન્ટ્રી આ ફોનના હિસાબમાં ભળી જશે. પછી અલગ નહીં થાય.',
+  confirm: 'પાછો લાવો',
 }

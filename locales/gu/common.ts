@@ -7,7 +7,6 @@ export const common: typeof english = {
   cancel: 'રહેવા દો',
   choose: 'પસંદ કરો',
   save: 'સાચવો',
-  edit: 'સુધારો',
   delete: 'કાઢી નાખો',
   undo: 'પાછું લો',
   retry: 'ફરી કરો',

@@ -47,4 +47,8 @@ export const entry: typeof english = {
   sharecropperRequired: 'ભાગિયા પસંદ કરો.',
   noSharecroppers: 'ઉપાડ ભાગિયાના ખાતે લખાય. પહેલાં ભાગિયા ઉમેરો.',
   creditHint: 'જૂનું ઉધાર ચૂકવ્યું હોય તો તે “ઉધાર” પાનામાં લખો.',
+  shortCategory: {
+    machinery: 'ટ્રેક્ટર-સાધન',
+    rent: 'જમીન ભાડું',
+  },
 }

@@ -16,5 +16,8 @@ export const history: typeof english = {
   tapToRestore: 'પાછી લાવવા એન્ટ્રી પર દબાવો.',
   restore: 'પાછી લાવો',
   restored: 'પાછી આવી: {{description}}',
-  accountSettled: 'આ હિસાબ ચૂકતે થયેલો છે. પહેલાં ફરી ખોલો.',
+  obstacle: {
+    account_settled: 'આ હિસાબ ચૂકતે થયેલો છે. પહેલાં ફરી ખોલો.',
+    crop_unlinked: 'આ પૈસા ભાગિયા હસ્તક હતા. પહેલાં આ પાક તેમના ખાતામાં ફરી જોડો.',
+  },
 }

@@ -31,6 +31,7 @@ export const sharecroppers: typeof english = {
   conflict: {
     over_shared: '{{crop}}માં બધાનો ભાગ મળીને 100% થી વધી જાય છે.',
     has_handled_entries: '{{crop}} કાઢી ન શકાય: તેમાં આ ભાગિયાએ પૈસા ચૂકવ્યા કે લીધા છે.',
+    in_other_account: '{{crop}} આ ભાગિયાના બીજા ખાતામાં ગણાઈ ગયો છે.',
   },
   expenseRule: 'ખર્ચ કોણ ભોગવે?',
   rule: {
@@ -45,7 +46,6 @@ export const sharecroppers: typeof english = {
   delete: 'ખાતું કાઢી નાખો',
   deleteBlocked: 'ઉપાડ, એન્ટ્રી કે જૂની બાકીવાળું ખાતું કાઢી ન શકાય.',
   line: {
-    opening: 'જૂની બાકી',
     salesShare: 'વેચાણમાં ભાગ',
     shareOf: '{{amount}}નો {{share}}',
     partOf: '{{amount}}માંથી',
@@ -53,6 +53,10 @@ export const sharecroppers: typeof english = {
     sharecropper_pays: 'ભાગિયાના માથે ખર્ચ',
     expensesPaid: 'ભાગિયાએ ચૂકવેલો ખર્ચ',
     salesReceived: 'ભાગિયાને મળેલું વેચાણ',
+    openingPayable: 'ગઈ સીઝનના આપવાના બાકી',
+    openingReceivable: 'ગઈ સીઝનના લેવાના બાકી',
+    settledPayable: '{{name}}ને આપવાના થયા હતા',
+    settledReceivable: '{{name}} પાસેથી લેવાના થયા હતા',
   },
   advancesHeading: 'ઉપાડ અને ચુકવણી',
   noAdvances: 'હજી ઉપાડ આપ્યો નથી.',

@@ -52,7 +52,7 @@ export const terms: typeof english = {
   },
   advanceKind: {
     advance: 'ઉપાડ આપ્યો',
-    repayment: 'પાછા મળ્યા',
+    repayment: 'ભાગિયાએ પાછા આપ્યા',
     payout: 'ભાગ ચૂકવ્યો',
   },
   credit: 'ઉધાર',

@@ -23,7 +23,7 @@ export const backup: typeof english = {
   signInFailed: 'साइन इन पूरा नहीं हुआ। फिर से करें।',
   otherAccountTitle: 'इस फोन में दूसरे खाते का हिसाब है',
   otherAccountMessage:
-    'इस फोन का हिसाब {{email}} का है। बिना बैकअप की एंट्री: {{entryCount}}। हिसाब हटाने पर वे एंट्री और पहचान पत्र के फोटो हमेशा के लिए चले जाएंगे।',
+    'इस फोन का हिसाब {{email}} का है। {{entryCount}} एंट्री का बैकअप नहीं हुआ है। हिसाब हटाने पर वे एंट्री और पहचान पत्र के फोटो हमेशा के लिए चले जाएंगे।',
   copyLedger: 'इस खाते में कॉपी करें',
   removeLedger: 'फोन से हटाएं',
   status: {
@@ -42,7 +42,7 @@ export const backup: typeof english = {
   account: 'खाता',
   backUpNow: 'अभी बैकअप लें',
   signOut: 'साइन आउट करें',
-  signOutMessage: 'बैकअप बंद हो जाएगा। हिसाब इस फोन में रहेगा। बिना बैकअप के बदलाव: {{changeCount}}।',
+  signOutMessage: 'बैकअप बंद हो जाएगा। हिसाब इस फोन में रहेगा। बिना बैकअप के बदलाव: {{changeCount}}',
   failure: {
     offline: 'इंटरनेट नहीं है। आते ही बैकअप अपने आप होगा।',
     unreachable: 'सर्वर ने जवाब नहीं दिया। ऐप अपने आप फिर कोशिश करेगा।',

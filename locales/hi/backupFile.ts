@@ -14,4 +14,8 @@ export const backupFile: typeof english = {
     damaged: 'बैकअप फाइल अधूरी या खराब है। फिर से मंगाएं। कुछ नहीं बदला है।',
     newer_version: 'यह फाइल नई खेतवही की है। पहले ऐप अपडेट करें। कुछ नहीं बदला है।',
   },
+  confirmTitle: 'यह फाइल अपने हिसाब में जोड़नी है?',
+  confirmMessage:
+    'किसान: {{farmerName}}। फाइल की {{entryCount}} एंट्री इस फोन के हिसाब में मिल जाएंगी। फिर अलग नहीं होंगी।',
+  confirm: 'वापस लाएं',
 }

@@ -7,7 +7,6 @@ export const common: typeof english = {
   cancel: 'रहने दें',
   choose: 'चुनें',
   save: 'सेव करें',
-  edit: 'बदलें',
   delete: 'हटाएं',
   undo: 'वापस लें',
   retry: 'फिर से करें',

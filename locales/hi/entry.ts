@@ -47,4 +47,8 @@ export const entry: typeof english = {
   sharecropperRequired: 'बटाईदार चुनें।',
   noSharecroppers: 'एडवांस बटाईदार के खाते में लिखा जाता है। पहले बटाईदार जोड़ें।',
   creditHint: 'पुराना उधार चुकाया हो तो उसे “उधार” पन्ने में लिखें।',
+  shortCategory: {
+    machinery: 'मशीन',
+    rent: 'खेत किराया',
+  },
 }

@@ -16,5 +16,8 @@ export const history: typeof english = {
   tapToRestore: 'वापस लाने के लिए एंट्री पर दबाएं।',
   restore: 'वापस लाएं',
   restored: 'वापस आई: {{description}}',
-  accountSettled: 'यह हिसाब चुकता हो चुका है। पहले उसे फिर खोलें।',
+  obstacle: {
+    account_settled: 'यह हिसाब चुकता हो चुका है। पहले उसे फिर खोलें।',
+    crop_unlinked: 'ये पैसे बटाईदार के हाथ से हुए थे। पहले यह फसल उनके खाते में फिर जोड़ें।',
+  },
 }

@@ -31,6 +31,7 @@ export const sharecroppers: typeof english = {
   conflict: {
     over_shared: '{{crop}} में सबका हिस्सा मिलकर 100% से ज्यादा हो जाता है।',
     has_handled_entries: '{{crop}} हट नहीं सकती: उसमें इस बटाईदार ने पैसे चुकाए या लिए हैं।',
+    in_other_account: '{{crop}} इस बटाईदार के दूसरे खाते में गिनी जा चुकी है।',
   },
   expenseRule: 'खर्च कौन उठाएगा?',
   rule: {
@@ -45,7 +46,6 @@ export const sharecroppers: typeof english = {
   delete: 'खाता हटाएं',
   deleteBlocked: 'एडवांस, एंट्री या पिछले बकाया वाला खाता हटाया नहीं जा सकता।',
   line: {
-    opening: 'पिछला बकाया',
     salesShare: 'बिक्री में हिस्सा',
     shareOf: '{{amount}} का {{share}}',
     partOf: '{{amount}} में से',
@@ -53,6 +53,10 @@ export const sharecroppers: typeof english = {
     sharecropper_pays: 'बटाईदार के जिम्मे खर्च',
     expensesPaid: 'बटाईदार का चुकाया खर्च',
     salesReceived: 'बटाईदार को मिली बिक्री',
+    openingPayable: 'पिछले सीजन के देने बाकी',
+    openingReceivable: 'पिछले सीजन के लेने बाकी',
+    settledPayable: '{{name}} को देने बने थे',
+    settledReceivable: '{{name}} से लेने बने थे',
   },
   advancesHeading: 'एडवांस और भुगतान',
   noAdvances: 'अभी कोई एडवांस नहीं दिया है।',

@@ -52,7 +52,7 @@ export const terms: typeof english = {
   },
   advanceKind: {
     advance: 'एडवांस दिया',
-    repayment: 'वापस मिले',
+    repayment: 'बटाईदार ने लौटाए',
     payout: 'हिस्सा चुकाया',
   },
   credit: 'उधार',

@@ -17,8 +17,9 @@ export interface AccountContext {
 }
 
 function createClient({ adapters }: AccountContext, token?: string | null): ApiClient {
-  if (adapters.backupServer === null)
+  if (adapters.backupServer === null) {
     throw new RequestError('No API address is configured', 'network')
+  }
   return { server: adapters.backupServer, token: token ?? undefined }
 }
 
@@ -124,8 +125,9 @@ export function deleteAllData(context: AccountContext): Promise<'deleted' | 'ser
 export async function retryFailedChanges({ ledger, runner }: AccountContext): Promise<void> {
   await runner.runExclusively(async () => {
     clearFailures(ledger, ['busy', 'refused'])
-    if (getSettings(ledger).unreadableChangeCount > 0)
+    if (getSettings(ledger).unreadableChangeCount > 0) {
       saveDeviceSettings(ledger, { pullCursor: null, unreadableChangeCount: 0 })
+    }
   })
   await runner.runBackup()
 }

@@ -1,4 +1,5 @@
 import { deleteRecord, updateRecord } from '@/db/records'
+import { saveFarmSetting } from '@/db/settings'
 import { saveIdPhotoName } from '@/db/sharecroppers'
 import { countQueuedChanges } from '@/db/syncQueue'
 import { createFakeDevice } from '@/dev/fakes/fakeDevice'
@@ -24,11 +25,15 @@ beforeEach(async () => {
   expense = insertExpense(source, insertCrop(source), { rupees: 500, note: 'ખાતર, "DAP" 🌱\n' })
 })
 
-function restoreText(ledger, text) {
-  return restoreBackupFile(ledger, {
-    sizeBytes: Buffer.byteLength(text),
-    readText: async () => text,
-  })
+function restoreText(ledger, text, confirmRestore = async () => true) {
+  return restoreBackupFile(
+    ledger,
+    {
+      sizeBytes: Buffer.byteLength(text),
+      readText: async () => text,
+    },
+    confirmRestore,
+  )
 }
 
 it('restores every type of record unchanged', async () => {
@@ -73,6 +78,16 @@ it('queues the restored records for backup', async () => {
     'entry',
     'field',
   ])
+})
+
+it("names the file's farmer, and stores nothing if the user declines", async () => {
+  saveFarmSetting(source, 'farmerName', 'Mahesh')
+  const confirmRestore = jest.fn().mockResolvedValue(false)
+
+  await restoreText(target, buildBackupFile(source), confirmRestore)
+
+  expect(confirmRestore).toHaveBeenCalledWith({ farmerName: 'Mahesh', entryCount: 1 })
+  expect(Object.values(dumpRecords(target)).flat()).toEqual([])
 })
 
 it('leaves ID photos out', () => {

@@ -60,14 +60,14 @@ function applyWrite(world, { ledger }, { kind, index }) {
       deleted: kind === 'edit' ? previous.deleted : !previous.deleted,
     })
     expect(record.updatedAt > previous.updatedAt).toBe(true)
-  } else if (kind === 'changeSetting')
+  } else if (kind === 'changeSetting') {
     record = createRecord(
       ledger,
       'setting',
       { value: `Village ${serial}` },
       FARM_SETTING_IDS.village,
     )
-  else if (kind === 'addAdvance') record = insertAdvance(ledger, PARENT, { rupees: serial })
+  } else if (kind === 'addAdvance') record = insertAdvance(ledger, PARENT, { rupees: serial })
   else record = insertExpense(ledger, PARENT, { rupees: serial })
   world.writes.push(record)
 }
@@ -81,8 +81,9 @@ async function runDisturbedBackup(world, phone, { fault, requestIndex, concurren
     const response = await world.backend.fetch(...request)
     if (activeFault === 'lostResponse') throw new TypeError('Network request failed')
     if (activeFault === 'concurrentWrite') applyWrite(world, phone, concurrentWrite)
-    if (activeFault === 'concurrentBackup')
+    if (activeFault === 'concurrentBackup') {
       await world.phones.find((other) => other !== phone).runner.runBackup()
+    }
     // From here on no transaction commits, as when the process is killed.
     if (activeFault === 'restart') phone.device.setState({ isStorageFull: true })
     return response

@@ -1,8 +1,9 @@
+import { findOrCreateCounterparty } from '@/db/counterparties'
 import { listCrops } from '@/db/cropSeasons'
 import { deleteField, listFields } from '@/db/fields'
 import { createRecord, deleteRecord, getRecord, updateRecord } from '@/db/records'
 import { getSettings, saveDeviceSettings, saveFarmSetting } from '@/db/settings'
-import { listSharecroppers, saveIdPhotoName } from '@/db/sharecroppers'
+import { saveIdPhotoName } from '@/db/sharecroppers'
 import { countQueuedChanges } from '@/db/syncQueue'
 import { createRestoredClient, createTestBackend, listUploads } from '@/test/backend'
 import {
@@ -278,9 +279,33 @@ describe('two phones on one account', () => {
     settleAndCarryAccount(otherPhone.ledger, sharecropper.id)
     await exchangeChanges(otherPhone)
 
-    expect(listSharecroppers(phone.ledger).map((account) => account.openingBalancePaise)).toEqual([
+    expect(listSharecropperBalances(phone.ledger).map((account) => account.balancePaise)).toEqual([
       0, -700_00,
     ])
+  })
+
+  it('count a carried balance once when a later edit on the other phone reopens its account', async () => {
+    const sharecropper = insertSharecropper(phone.ledger, [])
+    insertAdvance(phone.ledger, sharecropper, { rupees: 700 })
+    await exchangeChanges(otherPhone)
+    settleAndCarryAccount(phone.ledger, sharecropper.id)
+
+    otherPhone.ledger.clock.setNow('2027-01-09T10:00:00+05:30')
+    updateRecord(otherPhone.ledger, 'sharecropper', sharecropper.id, { name: 'Suresh' })
+    await exchangeChanges(otherPhone)
+
+    expect(listSharecropperBalances(phone.ledger).map((account) => account.balancePaise)).toEqual([
+      -700_00, 0,
+    ])
+  })
+
+  it('keep one account for a shop that both add offline', async () => {
+    findOrCreateCounterparty(phone.ledger, 'Patel Agro')
+    findOrCreateCounterparty(otherPhone.ledger, 'patel agro')
+
+    await exchangeChanges(otherPhone)
+
+    expect(listLiveRecords(phone.ledger, 'counterparty')).toHaveLength(1)
   })
 
   it('report a record from a newer app version, and still receive the others', async () => {

@@ -44,6 +44,7 @@ export async function synchronizeLedger(run: SyncRun): Promise<void> {
     run.onPagePulled(page.changes.length)
     hasMore = page.hasMore
   }
-  if (isQueueEmpty && !hasMore)
+  if (isQueueEmpty && !hasMore) {
     saveDeviceSettings(ledger, { lastBackupAt: ledger.clock.getNow().toISOString() })
+  }
 }

@@ -35,7 +35,7 @@ export function buildCreditDocument(
   language: Language,
 ): PrintableDocument {
   const context = createDocumentContext(ledger, language)
-  const { t, formatter, settings } = context
+  const { t, settings } = context
   const table = renderTable(
     [
       { heading: t('common.date'), widthPercent: 14 },

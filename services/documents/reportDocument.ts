@@ -1,7 +1,10 @@
 import { listEntries } from '@/db/entrySearch'
 import type { Ledger } from '@/db/ledger'
+import { isSameAccountSeries } from '@/domain/derivedIds'
 import type { Language } from '@/domain/language'
 import { formatRupees } from '@/domain/money'
+import type { Sharecropper } from '@/domain/records'
+import { filterLinkedSharecroppers } from '@/domain/shareTerms'
 import { joinFacts } from '@/locales/formatter'
 
 import { type Report, formatReportPeriod } from '../reports'
@@ -71,15 +74,24 @@ function renderBalances(
   { t, formatter }: DocumentContext,
   report: Report,
 ): HtmlContent {
-  const rows = listSharecropperBalances(ledger)
-    .filter(({ sharecropper }) =>
-      report.cropProfits.some(({ crop }) => sharecropper.cropSeasonIds.includes(crop.id)),
+  const balances = listSharecropperBalances(ledger)
+  const linkedAccounts = filterLinkedSharecroppers(
+    balances.map(({ sharecropper }) => sharecropper),
+    report.cropProfits.map(({ crop }) => crop),
+  )
+  // A later account of the same person holds any balance that was carried out of this period.
+  const isReported = (account: Sharecropper): boolean =>
+    linkedAccounts.some(
+      ({ id }) =>
+        id === account.id || (account.status === 'active' && isSameAccountSeries(id, account.id)),
     )
-    .map(({ sharecropper: { name, sharePercent, status }, balancePaise }) => [
-      joinFacts(name, formatter.formatShare(sharePercent)),
-      status === 'settled'
+  const rows = balances
+    .filter(({ sharecropper }) => isReported(sharecropper))
+    .map(({ sharecropper, balancePaise }) => [
+      joinFacts(sharecropper.name, formatter.formatShare(sharecropper.sharePercent)),
+      sharecropper.status === 'settled'
         ? t('sharecroppers.status.settled')
-        : describeSharecropperBalance(name, balancePaise, t),
+        : describeSharecropperBalance(sharecropper, balancePaise, t),
       formatRupees(Math.abs(balancePaise)),
     ])
   if (rows.length === 0) return null

@@ -38,7 +38,7 @@ function renderSum({ t, formatter }: DocumentContext, account: SharecropperAccou
       formatRupees(line.amountPaise),
     ]),
     [
-      describeSharecropperBalance(account.sharecropper.name, balancePaise, t),
+      describeSharecropperBalance(account.sharecropper, balancePaise, t),
       formatRupees(Math.abs(balancePaise)),
     ],
   )

@@ -1,12 +1,12 @@
-import { type Ledger, runTransaction } from '@/db/ledger'
-import { createRecord, deleteRecord, findRecord, updateRecord } from '@/db/records'
-import { type LocalDate, addMonthsToDate } from '@/domain/dates'
+import type { Ledger } from '@/db/ledger'
+import { createRecord, deleteRecord, findRecord, getRecord, updateRecord } from '@/db/records'
+import { type LocalDate, addMonthsToDate, countMonthsBetween } from '@/domain/dates'
 import { deriveSettlementReminderId } from '@/domain/derivedIds'
 import type { RecordValues, Reminder } from '@/domain/records'
 
 export const DEFAULT_NOTIFY_DAYS_BEFORE = 3
 
-export type ReminderDetails = Omit<RecordValues<Reminder>, 'refId' | 'done'>
+export type ReminderDetails = Omit<RecordValues<Reminder>, 'refId' | 'firstDueDate' | 'done'>
 
 function findSettlementReminder(ledger: Ledger, sharecropperId: string): Reminder | null {
   const reminder = findRecord(ledger, 'reminder', deriveSettlementReminderId(sharecropperId))
@@ -33,7 +33,15 @@ export function moveSettlementReminder(
   createRecord(
     ledger,
     'reminder',
-    { ...defaults, ...reminder, kind: 'settlement', refId: sharecropperId, dueDate, done: false },
+    {
+      ...defaults,
+      ...reminder,
+      kind: 'settlement',
+      refId: sharecropperId,
+      dueDate,
+      firstDueDate: dueDate,
+      done: false,
+    },
     deriveSettlementReminderId(sharecropperId),
   )
 }
@@ -48,30 +56,34 @@ export function setSettlementReminderDone(
 }
 
 export function addReminder(ledger: Ledger, details: ReminderDetails): Reminder {
-  return createRecord(ledger, 'reminder', { ...details, refId: null, done: false })
+  return createRecord(ledger, 'reminder', {
+    ...details,
+    refId: null,
+    firstDueDate: details.dueDate,
+    done: false,
+  })
 }
 
-/** A new due date reopens the reminder, and becomes the settlement date of its active account. */
-export function updateReminder(ledger: Ledger, reminder: Reminder, details: ReminderDetails): void {
-  const isMoved = details.dueDate !== reminder.dueDate
-  const sharecropper =
-    reminder.refId === null ? null : findRecord(ledger, 'sharecropper', reminder.refId)
-  runTransaction(ledger, () => {
-    updateRecord(ledger, 'reminder', reminder.id, { ...details, done: reminder.done && !isMoved })
-    if (isMoved && sharecropper?.status === 'active') {
-      updateRecord(ledger, 'sharecropper', sharecropper.id, { settlementDate: details.dueDate })
-    }
-  })
+/** A new due date reopens the reminder and restarts its repetition. */
+export function updateReminder(ledger: Ledger, reminderId: string, details: ReminderDetails): void {
+  const isMoved = details.dueDate !== getRecord(ledger, 'reminder', reminderId).dueDate
+  updateRecord(
+    ledger,
+    'reminder',
+    reminderId,
+    isMoved ? { ...details, firstDueDate: details.dueDate, done: false } : details,
+  )
 }
 
 /** Marks the reminder done or, if it repeats, moves it to its next due date. */
 export function completeReminder(
   ledger: Ledger,
-  { id, dueDate, repeatIntervalMonths }: Reminder,
+  { id, dueDate, firstDueDate, repeatIntervalMonths }: Reminder,
 ): void {
-  if (repeatIntervalMonths === null) updateRecord(ledger, 'reminder', id, { done: true })
-  else
-    updateRecord(ledger, 'reminder', id, {
-      dueDate: addMonthsToDate(dueDate, repeatIntervalMonths),
-    })
+  if (repeatIntervalMonths === null) {
+    updateRecord(ledger, 'reminder', id, { done: true })
+    return
+  }
+  const monthCount = countMonthsBetween(firstDueDate, dueDate) + repeatIntervalMonths
+  updateRecord(ledger, 'reminder', id, { dueDate: addMonthsToDate(firstDueDate, monthCount) })
 }

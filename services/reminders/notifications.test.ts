@@ -41,7 +41,7 @@ it('cancels the notifications of the old date when a reminder moves', async () =
   const reminder = insertReminder(ledger, { dueDate: '2027-01-20', notifyDaysBefore: 0 })
   await listScheduledTimes()
 
-  updateReminder(ledger, reminder, { ...reminder, dueDate: '2027-02-01' })
+  updateReminder(ledger, reminder.id, { ...reminder, dueDate: '2027-02-01' })
 
   expect(await listScheduledTimes()).toEqual([getNineOClock('2027-02-01')])
 })
@@ -62,6 +62,16 @@ it('moves a repeating reminder to its next date when it is done', () => {
   )
 
   expect(listReminders(ledger)).toMatchObject([{ dueDate: '2027-07-20', done: false }])
+})
+
+it('returns to the 31st after February', () => {
+  completeReminder(
+    ledger,
+    insertReminder(ledger, { dueDate: '2027-01-31', repeatIntervalMonths: 1 }),
+  )
+  completeReminder(ledger, listReminders(ledger)[0])
+
+  expect(listReminders(ledger)).toMatchObject([{ dueDate: '2027-03-31' }])
 })
 
 it('does not cancel an alarm that is running late', async () => {

@@ -14,6 +14,7 @@ import {
   findTermsConflict,
   updateSharecropper,
 } from './editing'
+import { settleAndCarryAccount } from './settling'
 
 let ledger
 let cotton
@@ -74,6 +75,28 @@ describe('findTermsConflict', () => {
       reason: 'over_shared',
       cropSeasonId: cotton.id,
     })
+  })
+
+  it('refuses a crop that was settled in the account that this one continues', () => {
+    const nextId = settleAndCarryAccount(ledger, ramesh.id)
+
+    expect(findTermsConflict(ledger, nextId, details)).toEqual({
+      reason: 'in_other_account',
+      cropSeasonId: cotton.id,
+    })
+  })
+
+  it('looks past a deleted crop', () => {
+    const wheat = insertCrop(ledger, { cropName: 'wheat' })
+    insertSharecropper(ledger, [wheat], { sharePercent: 50 })
+    deleteRecord(ledger, 'crop_season', wheat.id)
+
+    const conflict = findTermsConflict(ledger, undefined, {
+      sharePercent: 75,
+      cropSeasonIds: [wheat.id, cotton.id],
+    })
+
+    expect(conflict.cropSeasonId).toBe(cotton.id)
   })
 
   it('refuses to unlink a crop in which the share-cropper paid an expense', () => {

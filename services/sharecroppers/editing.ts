@@ -1,7 +1,9 @@
+import { listCrops } from '@/db/cropSeasons'
 import { sumEntries } from '@/db/entries'
 import { type Ledger, runTransaction } from '@/db/ledger'
 import { createRecord, deleteRecord, getRecord, updateRecord } from '@/db/records'
 import { hasSharecropperDependents, listSharecroppers } from '@/db/sharecroppers'
+import { isSameAccountSeries } from '@/domain/derivedIds'
 import type { Sharecropper } from '@/domain/records'
 import { type ShareTerms, findOverSharedCropId } from '@/domain/shareTerms'
 
@@ -17,7 +19,7 @@ export const OPEN_ACCOUNT_STATE = {
 export type SharecropperDetails = ShareTerms & Pick<Sharecropper, 'name'>
 
 export interface TermsConflict {
-  reason: 'over_shared' | 'has_handled_entries'
+  reason: 'over_shared' | 'in_other_account' | 'has_handled_entries'
   cropSeasonId: string
 }
 
@@ -28,12 +30,24 @@ export function findTermsConflict(
   terms: Pick<ShareTerms, 'sharePercent' | 'cropSeasonIds'>,
 ): TermsConflict | null {
   const sharecroppers = listSharecroppers(ledger)
-  const overSharedCropId = findOverSharedCropId(
-    terms,
-    sharecroppers.filter(({ id }) => id !== sharecropperId),
-  )
-  if (overSharedCropId !== undefined)
+  const otherAccounts = sharecroppers.filter(({ id }) => id !== sharecropperId)
+  // A deleted crop can still be linked, but has nothing to share.
+  const cropSeasonIds = listCrops(ledger)
+    .map(({ id }) => id)
+    .filter((id) => terms.cropSeasonIds.includes(id))
+
+  const repeatedCropId = otherAccounts
+    .filter(({ id }) => sharecropperId !== undefined && isSameAccountSeries(id, sharecropperId))
+    .flatMap((account) => account.cropSeasonIds)
+    .find((id) => cropSeasonIds.includes(id))
+  if (repeatedCropId !== undefined) {
+    return { reason: 'in_other_account', cropSeasonId: repeatedCropId }
+  }
+
+  const overSharedCropId = findOverSharedCropId({ ...terms, cropSeasonIds }, otherAccounts)
+  if (overSharedCropId !== undefined) {
     return { reason: 'over_shared', cropSeasonId: overSharedCropId }
+  }
 
   const linkedCropIds = sharecroppers.find(({ id }) => id === sharecropperId)?.cropSeasonIds ?? []
   const unlinkedCropIds = linkedCropIds.filter((id) => !terms.cropSeasonIds.includes(id))
@@ -50,7 +64,7 @@ export function addSharecropper(ledger: Ledger, details: SharecropperDetails): S
     const sharecropper = createRecord(ledger, 'sharecropper', {
       ...details,
       ...OPEN_ACCOUNT_STATE,
-      openingBalancePaise: 0,
+
       idPhotoLocalUri: null,
     })
     moveSettlementReminder(ledger, sharecropper.id, details.settlementDate)

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next'
 
 import { toLocalDate } from '@/domain/dates'
 import { formatRupees } from '@/domain/money'
-import type { ExpenseShareLine } from '@/domain/records'
+import type { ExpenseShareLine, Sharecropper } from '@/domain/records'
 import { type Formatter, joinFacts } from '@/locales/formatter'
 
 import type { SharecropperAccount } from './accounts'
@@ -46,7 +46,12 @@ export function listSettlementLines(
     amountPaise: settlement.salesSharePaise,
   }
   const lines = [
-    { label: t('sharecroppers.line.opening'), amountPaise: settlement.openingBalancePaise },
+    {
+      label: t(
+        `sharecroppers.line.${settlement.openingBalancePaise > 0 ? 'openingPayable' : 'openingReceivable'}`,
+      ),
+      amountPaise: settlement.openingBalancePaise,
+    },
     salesLine,
     ...settlement.expenseShares.map((line) => ({
       label: t(`sharecroppers.line.${line.rule}`),
@@ -64,11 +69,16 @@ export function listSettlementLines(
 
 /** Says who owes whom, because a balance is shown without a sign. */
 export function describeSharecropperBalance(
-  name: string,
+  { name, status }: Sharecropper,
   balancePaise: number,
   t: TFunction,
 ): string {
   if (balancePaise === 0) return t('terms.nothingOwed')
+  if (status === 'settled') {
+    return t(`sharecroppers.line.${balancePaise > 0 ? 'settledPayable' : 'settledReceivable'}`, {
+      name,
+    })
+  }
   return t(balancePaise > 0 ? 'terms.payableTo' : 'sharecroppers.owesOwner', { name })
 }
 

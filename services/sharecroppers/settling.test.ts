@@ -1,6 +1,5 @@
 import { getRecord } from '@/db/records'
 import { listReminders } from '@/db/reminders'
-import { listSharecroppers } from '@/db/sharecroppers'
 import {
   insertAdvance,
   insertCrop,
@@ -61,8 +60,8 @@ it("opens next season's account on the same terms, with the balance", () => {
     sharePercent: 25,
     status: 'active',
     cropSeasonIds: [],
-    openingBalancePaise: -2_000_00,
   })
+  expect(listBalancesPaise()).toEqual([0, -2_000_00])
 })
 
 it('takes a carried balance back on reopening', () => {
@@ -87,7 +86,7 @@ it('refuses to carry one balance twice', () => {
   settleAndCarryAccount(ledger, ramesh.id)
 
   expect(() => settleAndCarryAccount(ledger, ramesh.id)).toThrow('already settled')
-  expect(listSharecroppers(ledger)[1].openingBalancePaise).toBe(-2_000_00)
+  expect(listBalancesPaise()).toEqual([0, -2_000_00])
 })
 
 it('refuses to reopen an account whose balance is frozen in the next one', () => {

@@ -8,11 +8,12 @@ import { calculateCurrentSettlement } from './accounts'
 import { OPEN_ACCOUNT_STATE } from './editing'
 import { setSettlementReminderDone } from '../reminders/editing'
 
-/** Freezes the figures and makes the account read-only. Returns the settled balance. */
-export function settleAccount(ledger: Ledger, sharecropperId: string): number {
+/** Freezes the figures and makes the account read-only. */
+export function settleAccount(ledger: Ledger, sharecropperId: string): void {
   const sharecropper = getRecord(ledger, 'sharecropper', sharecropperId)
-  if (sharecropper.status === 'settled')
+  if (sharecropper.status === 'settled') {
     throw new Error(`Share-cropper ${sharecropperId} is already settled`)
+  }
 
   const settlementSnapshot = calculateCurrentSettlement(
     ledger,
@@ -28,22 +29,21 @@ export function settleAccount(ledger: Ledger, sharecropperId: string): number {
     })
     setSettlementReminderDone(ledger, sharecropperId, true)
   })
-  return settlementSnapshot.balancePaise
 }
 
 /** An account that was carried and then reopened already has a successor, which is reused. */
 function findOrCreateNextAccount(ledger: Ledger, previous: Sharecropper): Sharecropper {
   const nextId = deriveNextAccountId(previous.id)
   const next = listSharecroppers(ledger).find(({ id }) => id === nextId)
-  if (next !== undefined)
+  if (next !== undefined) {
     return next.status === 'active' ? next : findOrCreateNextAccount(ledger, next)
+  }
 
   const values = {
     ...previous,
     ...OPEN_ACCOUNT_STATE,
     cropSeasonIds: [],
     settlementDate: null,
-    openingBalancePaise: 0,
   }
   return createRecord(ledger, 'sharecropper', values, nextId)
 }
@@ -51,23 +51,19 @@ function findOrCreateNextAccount(ledger: Ledger, previous: Sharecropper): Sharec
 /** Settles the account and carries its balance to next season's, whose id is returned. */
 export function settleAndCarryAccount(ledger: Ledger, sharecropperId: string): string {
   return runTransaction(ledger, () => {
-    const balancePaise = settleAccount(ledger, sharecropperId)
+    settleAccount(ledger, sharecropperId)
     const next = findOrCreateNextAccount(ledger, getRecord(ledger, 'sharecropper', sharecropperId))
-    updateRecord(ledger, 'sharecropper', next.id, {
-      openingBalancePaise: next.openingBalancePaise + balancePaise,
-    })
     updateRecord(ledger, 'sharecropper', sharecropperId, { carriedToSharecropperId: next.id })
     return next.id
   })
 }
 
-function findNextAccount(ledger: Ledger, sharecropper: Sharecropper): Sharecropper | undefined {
-  return listSharecroppers(ledger).find(({ id }) => id === sharecropper.carriedToSharecropperId)
-}
-
 /** False while the carried balance is frozen inside the next account's own settlement. */
 export function canReopenAccount(ledger: Ledger, sharecropper: Sharecropper): boolean {
-  return findNextAccount(ledger, sharecropper)?.status !== 'settled'
+  const next = listSharecroppers(ledger).find(
+    ({ id }) => id === sharecropper.carriedToSharecropperId,
+  )
+  return next?.status !== 'settled'
 }
 
 /** Takes a carried balance back from the next account, so that it is never counted twice. */
@@ -76,13 +72,8 @@ export function reopenAccount(ledger: Ledger, sharecropperId: string): void {
   if (!canReopenAccount(ledger, sharecropper)) {
     throw new Error(`Share-cropper ${sharecropperId} was carried into a settled account`)
   }
-  const next = findNextAccount(ledger, sharecropper)
+
   runTransaction(ledger, () => {
-    if (next !== undefined && sharecropper.settlementSnapshot !== null) {
-      const openingBalancePaise =
-        next.openingBalancePaise - sharecropper.settlementSnapshot.balancePaise
-      updateRecord(ledger, 'sharecropper', next.id, { openingBalancePaise })
-    }
     updateRecord(ledger, 'sharecropper', sharecropperId, OPEN_ACCOUNT_STATE)
     setSettlementReminderDone(ledger, sharecropperId, false)
   })

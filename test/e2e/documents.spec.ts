@@ -85,6 +85,7 @@ test('every page of a long list of entries has the column headings above its fir
     (text) => text.match(/^.*?(?=\d\d-\d\d-\d{4})/s) ?? [],
   )
   expect(textsAboveFirstRow.length).toBeGreaterThan(5)
-  for (const text of textsAboveFirstRow)
+  for (const text of textsAboveFirstRow) {
     expect(text).toMatch(/Date\s+Crop\s+Details\s+Sales\s+Expenses/)
+  }
 })

@@ -41,10 +41,12 @@ export function listLayoutFaults(phone, language) {
   )) {
     const label = control.getAttribute('aria-label')
     if (!label) faults.push(`No label: ${control.textContent}`)
-    if (Math.min(control.offsetWidth, control.offsetHeight) < 48)
+    if (Math.min(control.offsetWidth, control.offsetHeight) < 48) {
       faults.push(`Under 48 dp: ${label}`)
-    if (control.inputMode === 'decimal' && control.scrollWidth > control.clientWidth)
+    }
+    if (control.inputMode === 'decimal' && control.scrollWidth > control.clientWidth) {
       faults.push(`Number cut off: ${control.value}`)
+    }
   }
 
   for (const element of listShown('[dir="auto"]:not(input, textarea)')) {
@@ -52,8 +54,9 @@ export function listLayoutFaults(phone, language) {
     if (node?.nodeType !== Node.TEXT_NODE) continue
     const text = node.data
     const bounds = element.parentElement.getBoundingClientRect()
-    if (language !== 'en' && /[a-z]{2}/i.test(text.replace(LATIN_ON_PURPOSE, '')))
+    if (language !== 'en' && /[a-z]{2}/i.test(text.replace(LATIN_ON_PURPOSE, ''))) {
       faults.push(`Untranslated: ${text}`)
+    }
     for (const { 0: word, index } of text.matchAll(/[^\s–-]+/g)) {
       const boxes = listTextBoxes(node, index, index + word.length)
       const isOutside = boxes.some(
@@ -62,10 +65,12 @@ export function listLayoutFaults(phone, language) {
           box.left < Math.max(frame.left, bounds.left) - 1,
       )
       if (isOutside) faults.push(`Overflows: ${word}`)
-      if (boxes.some((box) => box.top > boxes[0].top + 12))
+      if (boxes.some((box) => box.top > boxes[0].top + 12)) {
         faults.push(`Broken across lines: ${word}`)
-      if (word.includes('₹') && boxes[0].top + 12 > element.getBoundingClientRect().bottom)
+      }
+      if (word.includes('₹') && boxes[0].top + 12 > element.getBoundingClientRect().bottom) {
         faults.push(`Truncated: ${word}`)
+      }
     }
   }
   return faults
