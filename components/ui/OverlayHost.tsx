@@ -13,7 +13,12 @@ import { ToastView } from './ToastView'
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0)
   return (
-    <View style={layout.fill}>
+    <View
+      style={layout.fill}
+      onLayout={({ nativeEvent }) =>
+        useSheetStore.setState({ hostHeight: nativeEvent.layout.height })
+      }
+    >
       <PaperProvider theme={PAPER_THEME}>
         {/* TalkBack would otherwise reach the page behind a sheet. */}
         <View aria-hidden={isSheetOpen} collapsable={false} style={layout.fill}>

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next'
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { Modal, Portal } from 'react-native-paper'
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { COLORS, RADII, SPACING, TONES } from '@/constants/theme'
-import { registerOpenSheet } from '@/store/useSheetStore'
+import { registerOpenSheet, useSheetStore } from '@/store/useSheetStore'
 
 import { AppText } from './AppText'
 import { FadeInView } from './FadeInView'
@@ -27,7 +27,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactNo
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   // An explicit height, because on iOS Paper's Modal does not pass flex through its two layers.
-  const maxHeight = useSafeAreaFrame().height - insets.top - SPACING.xl
+  const maxHeight = useSheetStore((state) => state.hostHeight) - insets.top - SPACING.xl
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height)
 
   useEffect(() => {

@@ -15,6 +15,7 @@ export interface FakeDeviceState {
   hasScreenLock: boolean
   isOwnerPresent: boolean
   isStorageFull: boolean
+  isDatabaseUnreadable: boolean
 }
 
 export type FakeDevice = StoreApi<FakeDeviceState>
@@ -34,6 +35,7 @@ export function createFakeDevice(): FakeDevice {
     hasScreenLock: true,
     isOwnerPresent: true,
     isStorageFull: false,
+    isDatabaseUnreadable: false,
   }))
 }
 

@@ -44,11 +44,14 @@ export function createSqlJsDatabaseFile(
   }
 
   return {
-    open: async () => ({
-      queryObjects: (sql, parameters) => runQuery(sql, parameters, (row) => row.getAsObject()),
-      queryArrays: (sql, parameters) => runQuery(sql, parameters, (row) => row.get()),
-      close: () => {},
-    }),
+    async open() {
+      if (device.getState().isDatabaseUnreadable) throw new Error('disk I/O error')
+      return {
+        queryObjects: (sql, parameters) => runQuery(sql, parameters, (row) => row.getAsObject()),
+        queryArrays: (sql, parameters) => runQuery(sql, parameters, (row) => row.get()),
+        close: () => {},
+      }
+    },
     remove() {
       database?.close()
       database = null

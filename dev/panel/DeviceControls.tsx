@@ -17,6 +17,7 @@ const SWITCHES: [key: keyof FakeDeviceState, label: string][] = [
   ['isOwnerPresent', 'Fingerprint matches'],
   ['hasSynthesizerVoices', 'Has voices to read aloud'],
   ['isStorageFull', 'Storage full'],
+  ['isDatabaseUnreadable', 'Database fails to open'],
 ]
 
 export function DeviceControls({ adapters: { device } }: PanelProps): ReactNode {

@@ -20,7 +20,7 @@ export function applyFontScale(phone, fontScale) {
 
 export function listLayoutFaults(phone, language) {
   const LATIN_ON_PURPOSE =
-    /English|Language|Say a cost, see the profit|PDF|CSV|GPS|MB|DELETE|\S+@\S+/g
+    /^The account book did not open.*|English|Language|Say a cost, see the profit|PDF|CSV|GPS|MB|DELETE|\S+@\S+/g
   const frame = phone.getBoundingClientRect()
   const faults = []
   const listShown = (selector) =>

@@ -151,6 +151,7 @@ async function tourFields({
   tapKeys,
   tapControl,
   tapName,
+  typeText,
   panel,
   phone,
   t,
@@ -172,7 +173,24 @@ async function tourFields({
   await tapKeys('common.back', 'crops.add')
   await tapControl(getCropDisplayName('wheat', language))
   await checkScreen('sown-areas')
-  await checkScreen('fields', 'crops.later', 'common.back')
+  await checkScreen('delete-blocked', 'crops.later', 'fields.delete')
+  await checkScreen('fields', 'common.cancel', 'common.back')
+  await tapName('eastField')
+  await tapKeys('crops.add')
+  await tapControl(getCropDisplayName('cumin', language))
+  await tapKeys('common.back', 'voice.title')
+  if (language !== 'en') await tapKeys('voice.typeSentence')
+  await typeText(
+    t('voice.typeSentence'),
+    `${getCropDisplayName('cumin', language)} 3500 ${t('terms.category.fertiliser')}`,
+  )
+  await checkScreen('field-question', 'voice.continue')
+  await phone.getByRole('radio').last().click()
+  await panel.getByLabel('Storage full').check()
+  await checkScreen('save-failed', 'common.save')
+  await panel.getByLabel('Database fails to open').check()
+  await panel.getByRole('button', { name: 'Restart' }).click()
+  await checkScreen('ledger-failed')
 }
 
 async function tourSettings({
