@@ -31,6 +31,13 @@ it.each(['ખાતર, "DAP"', 'two\nlines', '5 bags'])('keeps the note %p in o
   expect(readFirstRow(await exportExpense({ note })).Note).toBe(note)
 })
 
+it.each(['seed;=1+1', 'seed\t=1+1'])(
+  'quotes the note %p, which LibreOffice would split',
+  async (note) => {
+    expect(await exportExpense({ note })).toContain(`,"${note}"\r\n`)
+  },
+)
+
 it.each(['=1+1', '+91 98', '-500', '@shop', ' =A1', '=A1\nB', '007'])(
   'protects the note %p from being evaluated',
   async (note) => {

@@ -12,6 +12,8 @@ import { createDocumentContext } from './layout'
 const BYTE_ORDER_MARK = '\ufeff'
 const FORMULA_START = /^(\s*[=+\-@]|[\t\r])/
 const NUMBER_OR_DATE = /^\d[\d\s.,:/%e-]*$/i
+/** LibreOffice also splits an unquoted cell at these by default. */
+const OTHER_DELIMITERS = /[;\t]/
 
 /** Prefixes text that a spreadsheet would run as a formula, or convert: a field may be named 12/3. */
 function protectText(text: string): string {
@@ -74,5 +76,8 @@ export function buildEntriesCsv(ledger: Ledger): string {
       accountNames.get(entry.handledBySharecropperId),
       protectText(entry.note),
     ])
-  return `${BYTE_ORDER_MARK}${unparse([headings, ...rows])}\r\n`
+  const csv = unparse([headings, ...rows], {
+    quotes: (cell: unknown) => OTHER_DELIMITERS.test(String(cell)),
+  })
+  return `${BYTE_ORDER_MARK}${csv}\r\n`
 }
