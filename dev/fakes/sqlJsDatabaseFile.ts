@@ -46,6 +46,8 @@ export function createSqlJsDatabaseFile(
   return {
     async open() {
       if (device.getState().isDatabaseUnreadable) throw new Error('disk I/O error')
+      // In the normal locking mode, sql.js never frees the shared memory of a write-ahead log.
+      runQuery('PRAGMA locking_mode = EXCLUSIVE', [], (row) => row.get())
       return {
         queryObjects: (sql, parameters) => runQuery(sql, parameters, (row) => row.getAsObject()),
         queryArrays: (sql, parameters) => runQuery(sql, parameters, (row) => row.get()),
