@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql, sum } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 import type { EntrySum } from '@/domain/profit'
 import type { Entry } from '@/domain/records'
@@ -7,21 +7,21 @@ import type { Ledger } from './ledger'
 import { getRecord } from './records'
 import { entries } from './schema'
 
-/** The query behind every profit and settlement figure. Deleted entries are excluded. */
+/**
+ * The query behind every profit and settlement figure. It is written out because drizzle's builder
+ * and row mapping would cost more than SQLite does.
+ */
 export function sumEntries(ledger: Ledger, cropSeasonIds: readonly string[]): EntrySum[] {
-  const { cropSeasonId, category, type, handledBySharecropperId } = entries
-  return ledger.database
-    .select({
-      cropSeasonId,
+  return ledger.database.all<EntrySum>(sql`
+    select
+      crop_season_id as cropSeasonId,
       category,
       type,
-      handledBySharecropperId,
-      amountPaise: sum(entries.amountPaise).mapWith(Number),
-    })
-    .from(entries)
-    .where(and(inArray(cropSeasonId, cropSeasonIds), eq(entries.deleted, false)))
-    .groupBy(cropSeasonId, category, type, handledBySharecropperId)
-    .all()
+      handled_by_sharecropper_id as handledBySharecropperId,
+      sum(amount_paise) as amountPaise
+    from entries
+    where crop_season_id in ${cropSeasonIds} and deleted = 0
+    group by crop_season_id, category, type, handled_by_sharecropper_id`)
 }
 
 /** Returns the entry alone or, for a split cost, every entry of its group. */

@@ -41,11 +41,11 @@ export function buildFieldCrops(
     const field = fields.find(({ id }) => id === cropSeason.fieldId)
     const isOnlyCrop = cropCounts.get(getFieldSeasonKey(cropSeason)) === 1
     return {
-      ...cropSeason,
       fieldName: field?.name ?? '',
       surveyNumber: field?.surveyNumber ?? null,
       isFieldArchived: field?.archived ?? false,
       sownAreaM2: cropSeason.areaM2 ?? (isOnlyCrop && field ? getFieldAreaM2(field) : null),
+      ...cropSeason,
     }
   })
 }
