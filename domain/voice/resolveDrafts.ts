@@ -1,4 +1,5 @@
 import type { AdvanceKind } from '../records'
+import { isCreditPayment } from './isCreditPayment'
 import { isSale } from './isSale'
 import { resolveExpenseCategory } from './resolveCategory'
 import { resolveFigures } from './resolveFigures'
@@ -89,11 +90,13 @@ function resolveDraft(
     }
   }
   const type = isSale(clause) ? 'sale' : 'expense'
-  const isOnCredit = hasKind(clause, 'credit', 'receivable')
+  const isOnCredit = hasKind(clause, 'credit', 'creditPayment', 'receivable')
   const counterpartyIds = filterKind(clause, 'person').flatMap((person) => person.counterpartyIds)
   return {
     ...createBlankDraft(date),
     ...figures,
+    // Saving a payment as an entry would count its cost or sale twice.
+    amountPaise: isCreditPayment(clause) ? null : figures.amountPaise,
     type,
     category: type === 'sale' ? 'produce_sale' : resolveExpenseCategory(clause),
     cropSeasonIds,

@@ -70,6 +70,8 @@ export type Marker =
   | 'sharecropperRole'
   | 'honorific'
   | 'credit'
+  | 'creditPayment'
+
   // Money that has yet to come: "લેવાના છે", "आने बाकी".
   | 'receivable'
   | 'hire'

@@ -28,6 +28,7 @@ export const ENGLISH_WORDS: WordVocabulary = {
     repayment: 'back returned repaid repayment',
     sharecropperRole: 'sharecropper share_cropper',
     credit: 'credit unpaid due pending not_paid pay_later',
+        creditPayment: 'paid_off',
     hire: 'rent rental rented hire hired',
     land: 'land field farm plot प्लॉट',
     market: 'market yard apmc मार्केट यार्ड',
