@@ -27,8 +27,9 @@ async function validateValues<Values extends FieldValues>(
     if (!(error instanceof ValidationError)) throw error
     const errors = {}
     // Reversed, so that a field keeps its first error.
-    for (const { path = '', type, message } of error.inner.toReversed())
+    for (const { path = '', type, message } of error.inner.toReversed()) {
       set(errors, path, { type, message })
+    }
     return { values: {}, errors }
   }
 }
